@@ -1,0 +1,1 @@
+export const ROLES = ['vocals', 'guitar', 'bass', 'keys', 'drums'];
