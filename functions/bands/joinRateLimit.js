@@ -4,7 +4,7 @@ import { createCallableError } from '../callables/defineCallable.js';
 const MAX_FAILURE_COUNT = 10;
 const WINDOW_MS = 10 * 60 * 1000;
 
-export function getJoinRateLimitReference(userId) {
+function getJoinRateLimitReference(userId) {
   return getFirestore().collection('rateLimits').doc(`joinBand_${userId}`);
 }
 
