@@ -1,0 +1,24 @@
+import { Text } from 'react-native';
+import { FONTS } from '../../constants/theme';
+
+/** Returns the React Native style for a text style from `createChartMetrics`. */
+export function getFontStyle({ font, fontSize, lineHeight }) {
+  return {
+    fontFamily: FONTS[font],
+    fontSize,
+    lineHeight,
+    includeFontPadding: false,
+    // Contextual alternates would join tablature's dashes and bars, and change measured widths.
+    fontVariant: ['no-contextual'],
+  };
+}
+
+/** Returns `text` with no-break spaces, which no platform trims, collapses or wraps at. */
+export function preserveSpaces(text) {
+  return text.replace(/[ \t\r\n]/g, '\u00a0');
+}
+
+/** One line of text at the exact size that the layout measured. */
+export function ChartText(textProps) {
+  return <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip" {...textProps} />;
+}

@@ -1,0 +1,112 @@
+import guitarDatabase from '@tombatossals/chords-db/lib/guitar.json';
+import { getPitchClass, wrapSemitones } from '../notes';
+import { getChordTones } from './chordTones';
+
+export const MUTED_FRET = -1;
+/** The number of frets that a hand spans, and that a diagram shows. */
+export const FRET_SPAN = 4;
+
+const OPEN_STRING_TONES = ['E', 'A', 'D', 'G', 'B', 'E'].map(getPitchClass);
+const BASS_STRING_INDEXES = [0, 1, 2];
+const FINGER_COUNT = 4;
+const POWER_CHORD_TONE_COUNT = 2;
+
+/** Returns every shape on `root` with absolute frets, the most usual position of each chord first. */
+function listDatabaseShapes(root) {
+  return Object.values(guitarDatabase.chords)
+    .find(([{ key }]) => getPitchClass(key) === root)
+    .flatMap(({ positions }) =>
+      positions.map(({ frets, barres, baseFret }, rank) => ({
+        frets: frets.map((fret) => (fret > 0 ? fret + baseFret - 1 : fret)),
+        barreFrets: barres.map((fret) => fret + baseFret - 1),
+        rank,
+      })),
+    )
+    .sort((first, second) => first.rank - second.rank);
+}
+
+function listTones({ frets }) {
+  return frets.flatMap((fret, stringIndex) =>
+    fret === MUTED_FRET ? [] : [wrapSemitones(OPEN_STRING_TONES[stringIndex] + fret)],
+  );
+}
+
+function listPressedFrets({ frets }) {
+  return frets.filter((fret) => fret > 0);
+}
+
+function getFretSpan(shape) {
+  const pressedFrets = listPressedFrets(shape);
+  return Math.max(...pressedFrets) - Math.min(...pressedFrets) + 1;
+}
+
+function isVoicingOf(shape, { bass, tones, requiredTones }) {
+  const shapeTones = listTones(shape);
+  return (
+    getFretSpan(shape) <= FRET_SPAN &&
+    shapeTones.every((tone) => tone === bass || tones.includes(tone)) &&
+    requiredTones.every((tone) => shapeTones.includes(tone))
+  );
+}
+
+/** Returns `shape` with `bass` on the string at `bassStringIndex` and the lower strings muted. */
+function replaceBass(shape, bass, bassStringIndex) {
+  const frets = shape.frets.map((fret, index) => (index < bassStringIndex ? MUTED_FRET : fret));
+  frets[bassStringIndex] = wrapSemitones(bass - OPEN_STRING_TONES[bassStringIndex]);
+  return { frets, barreFrets: [] };
+}
+
+function isPlayableWithoutBarre(shape) {
+  return listPressedFrets(shape).length <= FINGER_COUNT && getFretSpan(shape) < FRET_SPAN;
+}
+
+/** Root, fifth and octave, from whichever of the two lowest strings is nearer the nut. */
+function buildPowerChord(root) {
+  const [sixthFret, fifthFret] = OPEN_STRING_TONES.map((tone) => wrapSemitones(root - tone));
+  const frets =
+    sixthFret <= fifthFret
+      ? [sixthFret, sixthFret + 2, sixthFret + 2, MUTED_FRET, MUTED_FRET, MUTED_FRET]
+      : [MUTED_FRET, fifthFret, fifthFret + 2, fifthFret + 2, MUTED_FRET, MUTED_FRET];
+  return { frets, barreFrets: [] };
+}
+
+function findShape(chordTones) {
+  const { root, bass, tones } = chordTones;
+  const shapes =
+    tones.length === POWER_CHORD_TONE_COUNT ? [buildPowerChord(root)] : listDatabaseShapes(root);
+  const voicings = shapes.filter((shape) => isVoicingOf(shape, chordTones));
+  const hasBass = (shape) => listTones(shape)[0] === bass;
+  if (bass === root) return voicings.find(hasBass) ?? voicings[0];
+
+  const derivedVoicings = voicings
+    .flatMap((shape) => BASS_STRING_INDEXES.map((index) => replaceBass(shape, bass, index)))
+    .filter((shape) => isPlayableWithoutBarre(shape) && isVoicingOf(shape, chordTones));
+  return [...derivedVoicings, ...voicings.filter(hasBass)].sort(
+    (first, second) => getBaseFret(first) - getBaseFret(second),
+  )[0];
+}
+
+function getBaseFret(shape) {
+  return Math.max(...shape.frets) <= FRET_SPAN ? 1 : Math.min(...listPressedFrets(shape));
+}
+
+/**
+ * Returns a fingering in standard tuning that sounds only the notes of `chord`, with a slash
+ * chord's bass lowest, or null if none is known. `frets` starts at the low E string.
+ *
+ * @example getGuitarFingering('C') // { frets: [-1, 3, 2, 0, 1, 0], baseFret: 1, barres: [] }
+ */
+export function getGuitarFingering(chord) {
+  const chordTones = getChordTones(chord);
+  const shape = chordTones && findShape(chordTones);
+  if (!shape) return null;
+  const { frets, barreFrets } = shape;
+  const barres = barreFrets
+    .map((fret) => ({
+      fret,
+      firstStringIndex: frets.indexOf(fret),
+      lastStringIndex: frets.lastIndexOf(fret),
+    }))
+    .filter((barre) => barre.firstStringIndex < barre.lastStringIndex);
+  return { frets, baseFret: getBaseFret(shape), barres };
+}
