@@ -1,3 +1,6 @@
 import { onRequest } from 'firebase-functions/v2/https';
+import { createGuestApp } from './guestApp.js';
 
-export const handleGuestRequest = onRequest((request, response) => response.sendStatus(403));
+export { recordTipResult, setTipSettings, setTipsEnabled } from '../tips/callables.js';
+
+export const handleGuestRequest = onRequest(createGuestApp());

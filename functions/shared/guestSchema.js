@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import {
+  MAX_GUEST_NAME_LENGTH,
+  MAX_REQUEST_SONG_LENGTH,
+  MAX_TIP_AMOUNT,
+  MIN_TIP_AMOUNT,
+} from './limits.js';
+
+/** One segment of a document path. Firestore reserves ids of the form __name__. */
+export const pathSegmentSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
+
+/** A random id that the guest's browser generates. */
+const clientIdSchema = z.string().regex(/^[\w-]{16,64}$/);
+
+/** One line of text without control characters or unpaired surrogates. */
+const lineSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u);
+
+export const deviceSchema = z.object({ deviceId: clientIdSchema });
+
+export const songRequestSchema = z.object({
+  idempotencyKey: clientIdSchema,
+  songText: lineSchema.min(1).max(MAX_REQUEST_SONG_LENGTH),
+  guestName: lineSchema
+    .max(MAX_GUEST_NAME_LENGTH)
+    .nullish()
+    .transform((guestName) => guestName || null),
+});
+
+export const voteSchema = z.object({ pollId: pathSegmentSchema, optionIndex: z.int().min(0) });
+
+export const guestTipSchema = z.object({
+  idempotencyKey: clientIdSchema,
+  amount: z.int().min(MIN_TIP_AMOUNT).max(MAX_TIP_AMOUNT),
+});
+
+export const tipFailureSchema = z.object({ tipId: pathSegmentSchema });

@@ -1,0 +1,53 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { createCallableError, defineCallable } from '../callables/defineCallable.js';
+import { documentIdSchema, requireAdmin } from '../callables/guards.js';
+import { getBandReference, getSessionReference } from '../callables/references.js';
+import { tipSettingsSchema } from '../shared/tipSchema.js';
+import { recordPaymentResult } from './payments.js';
+
+/** Defines a callable whose `applyChange(transaction, input)` runs only for an admin of bandId. */
+function defineAdminCallable(inputShape, applyChange) {
+  return defineCallable(
+    z.object({ bandId: documentIdSchema, ...inputShape }),
+    ({ input, userId }) =>
+      getFirestore().runTransaction(async (transaction) => {
+        await requireAdmin(transaction, { bandId: input.bandId, userId });
+        await applyChange(transaction, input);
+      }),
+  );
+}
+
+/** A `tipSettings` of null removes the payment details and turns tipping off. */
+export const setTipSettings = defineAdminCallable(
+  { tipSettings: tipSettingsSchema.nullable() },
+  (transaction, { bandId, tipSettings }) => {
+    const changes = tipSettings ? { tipSettings } : { tipSettings, tipsEnabled: false };
+    transaction.update(getBandReference(bandId), changes);
+  },
+);
+
+export const setTipsEnabled = defineAdminCallable(
+  { isEnabled: z.boolean() },
+  async (transaction, { bandId, isEnabled }) => {
+    const bandSnapshot = await transaction.get(getBandReference(bandId));
+    if (isEnabled && !bandSnapshot.get('tipSettings')) {
+      const message = `tipSettings of bandId ${bandId} is null`;
+      throw createCallableError('failed-precondition', 'tipSettingsMissing', message);
+    }
+    transaction.update(bandSnapshot.ref, { tipsEnabled: isEnabled });
+  },
+);
+
+/** An admin can change any earlier result, since a transfer can arrive days after the show. */
+export const recordTipResult = defineAdminCallable(
+  { sessionId: documentIdSchema, tipId: documentIdSchema, status: z.enum(['paid', 'failed']) },
+  async (transaction, { bandId, sessionId, tipId, status }) => {
+    const tipReference = getSessionReference(bandId, sessionId).collection('tips').doc(tipId);
+    if (!(await transaction.get(tipReference)).exists) {
+      const message = `tipId ${tipId} is not in sessionId ${sessionId}`;
+      throw createCallableError('not-found', 'tipNotFound', message);
+    }
+    recordPaymentResult(transaction, { tipReference, status });
+  },
+);

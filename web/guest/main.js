@@ -1,0 +1,57 @@
+import { bindView, createElement } from './dom.js';
+import { detectLanguage, getText } from './i18n.js';
+import { startPolling } from './polling.js';
+import { setState, subscribeToState } from './store.js';
+import { createHeader, createNowPlayingCard } from './views/header.js';
+import { renderEmptyState, renderNotice } from './views/parts.js';
+import { createPollCard } from './views/poll.js';
+import { createRequestCard } from './views/requests.js';
+import { createSetlist } from './views/setlist.js';
+import { createTipBar } from './views/tips.js';
+
+setState({ language: detectLanguage() });
+
+const offlineBanner = bindView(
+  createElement('div', { class: 'offline-banner', role: 'status' }),
+  ({ isOffline }) => isOffline,
+  () => renderNotice('offline', getText('offline')),
+);
+
+const closedView = bindView(
+  createElement('div', { class: 'closed', 'aria-live': 'polite' }),
+  ({ shared }) => !shared.isOpen,
+  () => renderEmptyState('lock', getText('closedTitle'), getText('closedHint'), 'h1'),
+);
+
+const openView = createElement(
+  'div',
+  { class: 'columns' },
+  createElement('div', { class: 'stack' }, [
+    createNowPlayingCard(),
+    createPollCard(),
+    createRequestCard(),
+  ]),
+  createSetlist(),
+);
+
+const footer = bindView(
+  createElement('footer', {}),
+  ({ language }) => language,
+  (language) => [
+    createElement('b', {}, 'Tutti'),
+    createElement('a', { href: `/privacy#${language}`, target: '_blank' }, getText('privacy')),
+  ],
+);
+
+subscribeToState(({ language, shared }) => {
+  document.documentElement.lang = language;
+  document.title = shared.bandName ?? getText('closedTitle');
+  openView.hidden = !shared.isOpen;
+});
+
+document.body.append(
+  createElement('main', {}, offlineBanner, createHeader(), closedView, openView),
+  footer,
+  createTipBar(),
+);
+startPolling();
