@@ -1,0 +1,111 @@
+import pLimit from 'p-limit';
+import { createReasonError } from '../firebase/errors';
+import { splitIntoChunks } from './splitIntoChunks';
+import { decodeRecord, encodeRecord, SINGLE_RECORD_ID } from './storedFormats';
+
+/** AsyncStorage's multiGet takes time quadratic in the number of keys. */
+const READ_CHUNK_SIZE = 500;
+const READ_RETRY_DELAY_MS = 500;
+
+/**
+ * Reads and writes the tables of storedFormats.js in `storage` (AsyncStorage). Operations run in
+ * call order, and a failed write rejects with the reason "storageFailed". In `records`, an array of `[id, value]`,
+ * a null value removes the record.
+ */
+export function createLocalDatabase(storage) {
+  const runInOrder = pLimit(1);
+  const bufferedValues = new Map();
+
+  function runWrite(operation) {
+    return runInOrder(operation).catch((error) => {
+      throw createReasonError('storageFailed', `Device storage failed: ${error.message}`, error);
+    });
+  }
+
+  /** Retries until `readValue` succeeds: to go on without the stored queue would overwrite edits. */
+  async function runRead(readValue) {
+    try {
+      return await runInOrder(readValue);
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, READ_RETRY_DELAY_MS));
+      return runRead(readValue);
+    }
+  }
+
+  async function listKeys(prefix) {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  }
+
+  async function storeEntries(entries) {
+    const pairs = entries
+      .filter(([, value]) => value !== null)
+      .map(([key, value]) => [key, encodeRecord(value)]);
+    const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
+    if (pairs.length > 0) await storage.multiSet(pairs);
+    if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+  }
+
+  async function flushBuffer() {
+    const entries = [...bufferedValues];
+    try {
+      await storeEntries(entries);
+    } catch {
+      // The entries stay in the buffer, so the next flush retries them.
+      return;
+    }
+    for (const [key, value] of entries) {
+      if (bufferedValues.get(key) === value) bufferedValues.delete(key);
+    }
+  }
+
+  /** Writes in the background, for data that the app can work without or download again. */
+  function bufferRecords(table, records) {
+    records.forEach(([id, value]) => bufferedValues.set(table.prefix + id, value));
+    runInOrder(flushBuffer);
+  }
+
+  return {
+    /** Resolves with a record's value, or with null if it is missing or corrupt. */
+    readRecord: (table, id = SINGLE_RECORD_ID) =>
+      runRead(async () => decodeRecord(table, await storage.getItem(table.prefix + id))),
+
+    /** Resolves with `{ records, corruptIds }`, where `records` is a Map by record id. */
+    readTable: (table) =>
+      runRead(async () => {
+        const records = new Map();
+        const corruptIds = [];
+        for (const keys of splitIntoChunks(await listKeys(table.prefix), READ_CHUNK_SIZE)) {
+          for (const [key, text] of await storage.multiGet(keys)) {
+            const id = key.slice(table.prefix.length);
+            const value = decodeRecord(table, text);
+            if (value === null) corruptIds.push(id);
+            else records.set(id, value);
+          }
+        }
+        return { records, corruptIds };
+      }),
+
+    /** Resolves once `records` are stored. */
+    writeRecords: (table, records) =>
+      runWrite(async () => {
+        const entries = records.map(([id, value]) => [table.prefix + id, value]);
+        await storeEntries(entries);
+        entries.forEach(([key]) => bufferedValues.delete(key));
+      }),
+
+    bufferRecords,
+
+    bufferSingleRecord: (table, value) => bufferRecords(table, [[SINGLE_RECORD_ID, value]]),
+
+    /** Removes the keys that start with `prefix`, except those that start with `keptPrefix`. */
+    clearPrefix(prefix, keptPrefix = null) {
+      const isCleared = (key) =>
+        key.startsWith(prefix) && !(keptPrefix && key.startsWith(keptPrefix));
+      [...bufferedValues.keys()].filter(isCleared).forEach((key) => bufferedValues.delete(key));
+      return runWrite(async () => {
+        const keys = (await storage.getAllKeys()).filter(isCleared);
+        await storeEntries(keys.map((key) => [key, null]));
+      });
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import { DOWNLOAD_PAGE_SIZE } from '../firebase/libraryDocuments';
+import { withTimeout } from '../firebase/timeout';
+import { COLLECTION_NAMES, parseServerDocument } from './documents';
+import { createRetryingTask } from './retryingTask';
+
+/** `updatedAt` is the time of the request, so a slow commit can appear behind the cursor. */
+const CURSOR_OVERLAP_MICROS = 5 * 60 * 1_000_000;
+/** Further corrupt entries are restored by the paged download. */
+const MAX_SINGLE_READ_COUNT = 20;
+
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+
+/**
+ * Keeps `mirrors` current: downloads what they lack, then listens from their cursors. Versions only
+ * grow and documents are never removed, so a mirror is complete exactly when its sum of versions
+ * reaches the server's. Calls `onProgress({ loadedCount, totalCount } | null)`.
+ * Returns the function that stops it.
+ */
+export function startMirrorUpdater(context, mirrors, onProgress) {
+  const { libraryApi, timing, signal } = context;
+  const task = createRetryingTask(context, updateMirrors);
+  let subscriptions = null;
+
+  const getLoadedCount = () =>
+    sumValues(COLLECTION_NAMES.map((name) => mirrors[name].getDocumentCount()));
+
+  /** Rejects after a stop, so that a late response writes nothing to cleared storage. */
+  async function awaitResponse(request, timeoutMs) {
+    const response = await withTimeout(request, timeoutMs);
+    if (signal.aborted) throw new Error('The library was closed during a request');
+    return response;
+  }
+
+  function acceptChanges(collectionName, { documents, cursorMicros }) {
+    const parsedDocuments = documents.map((fields) => parseServerDocument(collectionName, fields));
+    mirrors[collectionName].acceptChanges(parsedDocuments, cursorMicros);
+  }
+
+  async function restoreCorruptEntries(collectionName) {
+    const ids = mirrors[collectionName].getCorruptIds().slice(0, MAX_SINGLE_READ_COUNT);
+    const requests = ids.map((id) => libraryApi.fetchDocument(collectionName, id));
+    const documents = await awaitResponse(Promise.all(requests), timing.bulkTimeoutMs);
+    mirrors[collectionName].acceptDocuments(
+      documents.filter(Boolean).map((fields) => parseServerDocument(collectionName, fields)),
+    );
+  }
+
+  async function downloadSince(collectionName, cursorMicros, onPage) {
+    let pageToken = null;
+    do {
+      const request = libraryApi.fetchPage(collectionName, cursorMicros, pageToken);
+      const page = await awaitResponse(request, timing.bulkTimeoutMs);
+      acceptChanges(collectionName, page);
+      onPage();
+      pageToken = page.nextPageToken;
+    } while (pageToken);
+  }
+
+  /** Downloads ever wider ranges until the mirror reaches `versionSum`. */
+  async function downloadMissing({ collectionName, versionSum }, onPage) {
+    const mirror = mirrors[collectionName];
+    const { cursorMicros } = mirror.getCheckpoint();
+    const overlapMicros = Math.max(cursorMicros - CURSOR_OVERLAP_MICROS, 0);
+    await restoreCorruptEntries(collectionName);
+    for (const startMicros of new Set([cursorMicros, overlapMicros, 0])) {
+      if (mirror.getVersionSum() >= versionSum) break;
+      await downloadSince(collectionName, startMicros, onPage);
+    }
+    mirror.markSynced();
+  }
+
+  async function fetchSummary(collectionName) {
+    const mirroredSum = mirrors[collectionName].getVersionSum();
+    const request = libraryApi.fetchSummary(collectionName);
+    const summary = await awaitResponse(request, timing.requestTimeoutMs);
+    return { ...summary, collectionName, mirroredSum };
+  }
+
+  function subscribeToCollection(collectionName) {
+    const { cursorMicros } = mirrors[collectionName].getCheckpoint();
+    return libraryApi.subscribeToCollection(collectionName, cursorMicros, (changes) =>
+      acceptChanges(collectionName, changes),
+    );
+  }
+
+  async function updateMirrors() {
+    const summaries = await Promise.all(COLLECTION_NAMES.map(fetchSummary));
+    const totalCount = sumValues(summaries.map(({ documentCount }) => documentCount));
+    const hasSynced = COLLECTION_NAMES.every((name) => mirrors[name].getCheckpoint().hasSynced);
+    const isProgressShown = totalCount - getLoadedCount() > (hasSynced ? DOWNLOAD_PAGE_SIZE : 0);
+
+    function reportProgress() {
+      const loadedCount = Math.min(getLoadedCount(), totalCount);
+      if (isProgressShown) onProgress({ loadedCount, totalCount });
+    }
+
+    reportProgress();
+    try {
+      for (const summary of summaries) await downloadMissing(summary, reportProgress);
+    } finally {
+      onProgress(null);
+    }
+    if (signal.aborted) return;
+    subscriptions ??= COLLECTION_NAMES.map(subscribeToCollection);
+
+    const hasChanged = summaries.some(
+      ({ collectionName, mirroredSum }) => mirrors[collectionName].getVersionSum() !== mirroredSum,
+    );
+    if (hasChanged) task.scheduleRun(timing.verifyDelayMs);
+  }
+
+  task.requestRun();
+  return () => {
+    task.stopTask();
+    subscriptions?.forEach((cancelSubscription) => cancelSubscription());
+  };
+}

@@ -1,0 +1,6 @@
+/** @example splitIntoChunks([1, 2, 3], 2) // [[1, 2], [3]] */
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
