@@ -1,0 +1,8 @@
+/** A chart, file or import that is refused. `reason` is a camelCase code for the app to translate. */
+export class ConversionError extends Error {
+  constructor(reason, message, options) {
+    super(message, options);
+    this.name = 'ConversionError';
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,61 @@
+import { MAX_CHART_LENGTH, MAX_TITLE_LENGTH } from '../../../functions/shared/limits';
+import { isChordToken } from '../chords/parseChord';
+import { songContentSchema } from '../song/songSchema';
+import { convertToSoundingPitch, listChords } from './capo';
+import { ConversionError } from './ConversionError';
+import { parseChart } from './parseChart';
+
+const DEFAULT_TITLE = 'Untitled';
+const DEFAULT_FIELDS = { artist: null, bpm: null, timeSig: '4/4', durationSec: null, notes: null };
+
+/** The parser checks each stated field, so only the size of the notes or the sections can fail. */
+function validateSong(song) {
+  const { data, error } = songContentSchema.safeParse(song);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    const reason = path[0] === 'notes' ? 'notesTooLong' : 'tooLarge';
+    throw new ConversionError(reason, `song.${path[0]} is invalid: ${message}`, { cause: error });
+  }
+  return data;
+}
+
+/**
+ * Converts pasted or imported text into a song. With `isCapoApplied` false, a stated capo is
+ * ignored and the chords are stored as written. Returns:
+ * - `song`: content that satisfies `songContentSchema`, at sounding pitch;
+ * - `sections`: `song.sections` as an array;
+ * - `statedFields`: only the fields that the text states, as written;
+ * - `isKeyInferred`, and `shapesKey`, the key of the chords as written;
+ * - `unparseableChords`: the distinct chords that will never be transposed.
+ *
+ * @throws {ConversionError} with reason "empty", "tooLong", "tooLarge" or "notesTooLong".
+ */
+export function convertChart(chartText, { isCapoApplied = true, fallbackTitle = '' } = {}) {
+  if (chartText.length > MAX_CHART_LENGTH) {
+    const message = `chartText.length ${chartText.length} exceeds ${MAX_CHART_LENGTH}`;
+    throw new ConversionError('tooLong', message);
+  }
+  const { metadata, sections: writtenSections } = parseChart(chartText);
+  if (writtenSections.length === 0 && !metadata.title) {
+    throw new ConversionError('empty', 'chartText has no title, lyrics or chords');
+  }
+  const { displayCapo = 0, ...statedFields } = metadata;
+  const capo = isCapoApplied ? (statedFields.capo ?? 0) : 0;
+  const { key, shapesKey, sections } = convertToSoundingPitch(writtenSections, metadata.key, capo);
+  const song = validateSong({
+    ...DEFAULT_FIELDS,
+    title: fallbackTitle.trim().slice(0, MAX_TITLE_LENGTH) || DEFAULT_TITLE,
+    ...statedFields,
+    key,
+    capo: capo || displayCapo,
+    sections: JSON.stringify(sections),
+  });
+  return {
+    song,
+    sections,
+    statedFields,
+    isKeyInferred: !statedFields.key,
+    shapesKey,
+    unparseableChords: [...new Set(listChords(sections))].filter((chord) => !isChordToken(chord)),
+  };
+}
