@@ -3,14 +3,7 @@ import { FONTS } from '../../constants/theme';
 
 /** Returns the React Native style for a text style from `createChartMetrics`. */
 export function getFontStyle({ font, fontSize, lineHeight }) {
-  return {
-    fontFamily: FONTS[font],
-    fontSize,
-    lineHeight,
-    includeFontPadding: false,
-    // Contextual alternates would join tablature's dashes and bars, and change measured widths.
-    fontVariant: ['no-contextual'],
-  };
+  return { fontFamily: FONTS[font], fontSize, lineHeight, includeFontPadding: false };
 }
 
 /** Returns `text` with no-break spaces, which no platform trims, collapses or wraps at. */

@@ -12,7 +12,12 @@ const BLACK_KEYS = ALL_KEYS.filter((key) => BLACK_PITCH_CLASSES.includes(wrapSem
 const WHITE_KEYS = ALL_KEYS.filter((key) => !BLACK_KEYS.includes(key));
 
 /** A keyboard is black and white in both themes. */
-const { textPrimary: WHITE, background: BLACK, accent: PRESSED } = THEMES.dark.colors;
+const {
+  textPrimary: WHITE,
+  background: BLACK,
+  accent: PRESSED_WHITE,
+  primary: PRESSED_BLACK,
+} = THEMES.dark.colors;
 
 function getKeyPath(key) {
   const isBlack = BLACK_KEYS.includes(key);
@@ -27,9 +32,9 @@ export function KeyboardDiagram({ voicing }) {
   const isPressed = (key) => voicing.includes(key);
   const layers = [
     { keys: WHITE_KEYS, fill: WHITE },
-    { keys: WHITE_KEYS.filter(isPressed), fill: PRESSED },
+    { keys: WHITE_KEYS.filter(isPressed), fill: PRESSED_WHITE },
     { keys: BLACK_KEYS, fill: BLACK },
-    { keys: BLACK_KEYS.filter(isPressed), fill: PRESSED },
+    { keys: BLACK_KEYS.filter(isPressed), fill: PRESSED_BLACK },
   ];
   return (
     <Svg

@@ -14,7 +14,7 @@ const MAX_TABLATURE_FONT_SIZE = 24;
 const LINE_HEIGHT_EM = 1.3;
 
 const ROLE_SCALES = {
-  vocals: { lyric: 1.2, chord: 0.8 },
+  vocals: { lyric: 1.12, chord: 0.86 },
   guitar: { lyric: 1, chord: 0.92 },
   bass: { lyric: 0.9, chord: 1.05 },
   keys: { lyric: 1, chord: 0.92 },

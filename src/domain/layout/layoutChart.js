@@ -25,30 +25,31 @@ function layoutCaption(kind, text, { width, metrics }) {
     );
 }
 
+/** Returns the blocks of `section`. A block is the rows of one heading, note, line or staff. */
 function layoutSection(section, context) {
   const { width, metrics, t } = context;
-  const rows = [
-    ...layoutCaption('heading', getSectionHeading(section, t), context),
-    ...layoutCaption('note', section.note, context),
-  ];
-  const captionRowCount = rows.length;
+  const blocks = [];
   let lineIndex = 0;
   while (lineIndex < section.lines.length) {
     const line = section.lines[lineIndex];
     const lines = getStaffLines(section.lines, lineIndex);
     if (lines.length > 0) {
-      rows.push(...layoutTablature({ lines, firstLineIndex: lineIndex, width, metrics }));
-      rows.push(...lines.flatMap(({ note }) => layoutCaption('note', note, context)));
+      blocks.push(layoutTablature({ lines, firstLineIndex: lineIndex, width, metrics }));
+      blocks.push(...lines.map(({ note }) => layoutCaption('note', note, context)));
       lineIndex += lines.length;
     } else {
       const marginTop = lineIndex > 0 ? metrics.lineGap : 0;
-      rows.push(...markLine(layoutLine({ line, width, metrics }), lineIndex, marginTop));
-      rows.push(...layoutCaption('note', line.note, context));
+      blocks.push(markLine(layoutLine({ line, width, metrics }), lineIndex, marginTop));
+      blocks.push(layoutCaption('note', line.note, context));
       lineIndex += 1;
     }
   }
-  if (rows.length > captionRowCount) rows[captionRowCount].breakCost = BREAK_COSTS.relatedRow;
-  return rows;
+  if (blocks.length > 0) blocks[0][0].breakCost = BREAK_COSTS.relatedRow;
+  return [
+    layoutCaption('heading', getSectionHeading(section, t), context),
+    layoutCaption('note', section.note, context),
+    ...blocks,
+  ];
 }
 
 function layoutSectionSummary(section, context) {
@@ -56,19 +57,42 @@ function layoutSectionSummary(section, context) {
   const { name, repeatMark, firstWords, notes } = summarizeSection(section, t);
   const line = { text: firstWords, chordOnly: false, chords: [] };
   return [
-    ...layoutCaption('heading', `${name} ${repeatMark}`.trim(), context),
-    ...(firstWords === '' ? [] : layoutLine({ line, width, metrics })),
-    ...notes.flatMap((note) => layoutCaption('note', note, context)),
+    layoutCaption('heading', `${name} ${repeatMark}`.trim(), context),
+    firstWords === '' ? [] : layoutLine({ line, width, metrics }),
+    ...notes.map((note) => layoutCaption('note', note, context)),
   ];
 }
 
-/** Counts a row's characters and chords, whose running total does not depend on wrapping. */
+/** Counts a row's characters and chords, which measure progress through a block at any width. */
 function countContent(row) {
   let count = 0;
   for (const { startOffset, endOffset, chord } of row.segments) {
     count += endOffset - startOffset + (chord === null ? 0 : 1);
   }
   return Math.max(1, count);
+}
+
+/** Returns the rows of `blocks`, each located in its section. */
+function joinBlocks(blocks, sectionIndex, sectionType, metrics) {
+  const rows = [];
+  blocks.forEach((blockRows, blockIndex) => {
+    let blockOffset = 0;
+    for (const row of blockRows) {
+      row.sectionIndex = sectionIndex;
+      row.sectionType = sectionType;
+      row.blockIndex = blockIndex;
+      row.blockOffset = blockOffset;
+      blockOffset += countContent(row);
+      if (rows.length === 0) {
+        row.breakCost = BREAK_COSTS.section;
+        row.marginTop = metrics.sectionGap;
+      } else if (rows.at(-1).kind === 'heading') {
+        row.breakCost = BREAK_COSTS.afterHeading;
+      }
+      rows.push(row);
+    }
+  });
+  return rows;
 }
 
 /**
@@ -78,22 +102,8 @@ function countContent(row) {
  */
 export function layoutChart({ sections, width, metrics, t }) {
   const context = { width: width - SECTION_INDENT, metrics, t };
-  const layoutRows = metrics.role === 'drums' ? layoutSectionSummary : layoutSection;
-  return sections.flatMap((section, sectionIndex) => {
-    const rows = layoutRows(section, context);
-    let sectionOffset = 0;
-    rows.forEach((row, index) => {
-      row.sectionIndex = sectionIndex;
-      row.sectionType = section.type;
-      row.sectionOffset = sectionOffset;
-      sectionOffset += countContent(row);
-      if (index === 0) {
-        row.breakCost = BREAK_COSTS.section;
-        row.marginTop = metrics.sectionGap;
-      } else if (rows[index - 1].kind === 'heading') {
-        row.breakCost = BREAK_COSTS.afterHeading;
-      }
-    });
-    return rows;
-  });
+  const layoutBlocks = metrics.role === 'drums' ? layoutSectionSummary : layoutSection;
+  return sections.flatMap((section, sectionIndex) =>
+    joinBlocks(layoutBlocks(section, context), sectionIndex, section.type, metrics),
+  );
 }

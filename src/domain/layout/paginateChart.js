@@ -44,14 +44,14 @@ function findColumnEnd(rows, startIndex, height) {
  * taller than `height`. A page is `{ columns, anchor }`; see `findPageIndex` for `anchor`.
  */
 export function paginateChart({ rows, height, columnCount = 1 }) {
-  if (rows.length === 0) return [{ columns: [], anchor: { sectionIndex: 0, sectionOffset: 0 } }];
+  if (rows.length === 0) return [{ columns: [], anchor: null }];
 
   const pages = [];
   let startIndex = 0;
   while (startIndex < rows.length) {
     if (startIndex === 0 || pages.at(-1).columns.length === columnCount) {
-      const { sectionIndex, sectionOffset } = rows[startIndex];
-      pages.push({ columns: [], anchor: { sectionIndex, sectionOffset } });
+      const { sectionIndex, blockIndex, blockOffset } = rows[startIndex];
+      pages.push({ columns: [], anchor: { sectionIndex, blockIndex, blockOffset } });
     }
     const endIndex = findColumnEnd(rows, startIndex, height);
     pages.at(-1).columns.push(rows.slice(startIndex, endIndex));
@@ -60,17 +60,21 @@ export function paginateChart({ rows, height, columnCount = 1 }) {
   return pages;
 }
 
+function compareAnchors(first, second) {
+  return (
+    first.sectionIndex - second.sectionIndex ||
+    first.blockIndex - second.blockIndex ||
+    first.blockOffset - second.blockOffset
+  );
+}
+
 /**
  * Returns the index of the page that shows `anchor`, which may come from a pagination of the same
  * chart at another size. A null `anchor` is the first page.
  */
 export function findPageIndex(pages, anchor) {
-  if (anchor === null) return 0;
-  const pageIndex = pages.findLastIndex(
-    ({ anchor: { sectionIndex, sectionOffset } }) =>
-      sectionIndex < anchor.sectionIndex ||
-      (sectionIndex === anchor.sectionIndex && sectionOffset <= anchor.sectionOffset),
-  );
+  if (anchor === null || pages.length === 1) return 0;
+  const pageIndex = pages.findLastIndex((page) => compareAnchors(page.anchor, anchor) <= 0);
   return Math.max(0, pageIndex);
 }
 

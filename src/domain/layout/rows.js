@@ -42,7 +42,8 @@ export function createRow({ kind, segments, chordHeight, textHeight }) {
     sectionIndex: null,
     sectionType: null,
     lineIndex: null,
-    sectionOffset: 0,
+    blockIndex: 0,
+    blockOffset: 0,
   };
 }
 

@@ -4,7 +4,7 @@ import { parseChord } from '../parseChord';
 
 /** Suffix spellings in charts that Tonal does not know, or reads as another chord. */
 const SUFFIX_REPLACEMENTS = [
-  [/^(m?)\((2|9)\)$/, '$1add9'],
+  [/^(m?)\((2|9|11|13)\)$/, '$1add$2'],
   [/[(),]/g, ''],
   [/^(?:min|Min|mi|-)/, 'm'],
   [/[Δ∆△](?!\d)|7M/, 'maj7'],
@@ -13,6 +13,7 @@ const SUFFIX_REPLACEMENTS = [
   [/[øØ]7?/, 'm7b5'],
   [/(\d)-(\d)/, '$1b$2'],
   [/(\d)\+(\d)/, '$1#$2'],
+  [/7\/?9$/, '9'],
   [/^4$/, 'sus4'],
   [/add2$/, 'add9'],
 ];

@@ -11,6 +11,11 @@ const BASS_STRING_INDEXES = [0, 1, 2];
 const FINGER_COUNT = 4;
 const POWER_CHORD_TONE_COUNT = 2;
 
+/** Guitarists barre these chords, whereas the database lists a rare shape at the nut first. */
+const BARRE_CHORD_TONES = ['Cm', 'C#', 'C#m', 'Eb', 'Ebm', 'Gm', 'Ab'].map((chord) =>
+  getChordTones(chord).tones.join(),
+);
+
 /** Returns every shape on `root` with absolute frets, the most usual position of each chord first. */
 function listDatabaseShapes(root) {
   return Object.values(guitarDatabase.chords)
@@ -70,20 +75,45 @@ function buildPowerChord(root) {
   return { frets, barreFrets: [] };
 }
 
+/** Returns `shape` with every string muted that is below its lowest `bass` note. */
+function muteBelowBass(shape, bass) {
+  const bassStringIndex = shape.frets.findIndex(
+    (fret, index) => fret !== MUTED_FRET && wrapSemitones(OPEN_STRING_TONES[index] + fret) === bass,
+  );
+  const frets = shape.frets.map((fret, index) => (index < bassStringIndex ? MUTED_FRET : fret));
+  return { ...shape, frets };
+}
+
+/** Returns whether `shape` is an E or A shape: five or six strings, barred at the bass note. */
+function isRootBarreShape({ frets }) {
+  const soundingFrets = frets.filter((fret) => fret !== MUTED_FRET);
+  return soundingFrets.length >= 5 && soundingFrets[0] === Math.min(...soundingFrets);
+}
+
+/** Ranks shapes: nearer the nut is easier, and muted treble strings are hard to strum around. */
+function getDifficulty(shape) {
+  const mutedCount = shape.frets.slice(2).filter((fret) => fret === MUTED_FRET).length;
+  return getBaseFret(shape) + mutedCount * FRET_SPAN;
+}
+
 function findShape(chordTones) {
   const { root, bass, tones } = chordTones;
   const shapes =
     tones.length === POWER_CHORD_TONE_COUNT ? [buildPowerChord(root)] : listDatabaseShapes(root);
   const voicings = shapes.filter((shape) => isVoicingOf(shape, chordTones));
-  const hasBass = (shape) => listTones(shape)[0] === bass;
-  if (bass === root) return voicings.find(hasBass) ?? voicings[0];
+  const candidates = voicings
+    .flatMap((shape) => [
+      muteBelowBass(shape, bass),
+      ...(bass === root ? [] : BASS_STRING_INDEXES)
+        .map((stringIndex) => replaceBass(shape, bass, stringIndex))
+        .filter(isPlayableWithoutBarre),
+    ])
+    .filter((shape) => listTones(shape)[0] === bass && isVoicingOf(shape, chordTones))
+    .sort((first, second) => getDifficulty(first) - getDifficulty(second));
 
-  const derivedVoicings = voicings
-    .flatMap((shape) => BASS_STRING_INDEXES.map((index) => replaceBass(shape, bass, index)))
-    .filter((shape) => isPlayableWithoutBarre(shape) && isVoicingOf(shape, chordTones));
-  return [...derivedVoicings, ...voicings.filter(hasBass)].sort(
-    (first, second) => getBaseFret(first) - getBaseFret(second),
-  )[0];
+  if (bass !== root) return candidates[0];
+  if (BARRE_CHORD_TONES.includes(tones.join())) return candidates.find(isRootBarreShape);
+  return candidates[0] ?? voicings[0];
 }
 
 function getBaseFret(shape) {
