@@ -34,6 +34,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/tests/support/jest/setupNativeModules.js',
       ],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setupTestingLibrary.js'],
     })),
   ],
 };

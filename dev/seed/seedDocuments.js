@@ -7,7 +7,7 @@ import { adminAuth, adminFirestore } from './adminClients';
 
 /** Creates an Auth user and their profile. Returns `{ userId, email, password, displayName, instrument }`. */
 export async function seedUser({
-  email = `${randomUUID()}@tutti.test`,
+  email = `player-${randomUUID().slice(-12)}@tutti.test`,
   displayName = 'Guitarist',
   instrument = 'guitar',
   profile = {},

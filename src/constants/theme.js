@@ -73,3 +73,6 @@ export const TYPOGRAPHY = {
   captionBold: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONTS.extrabold, fontSize: 11, lineHeight: 16, letterSpacing: 1.3 },
 };
+
+/** The largest system text size that interface text follows. Charts follow every size. */
+export const MAX_FONT_SCALE = 1.6;

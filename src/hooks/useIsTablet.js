@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+import { TABLET_MIN_WIDTH } from '../constants/theme';
+
+/** A phone in landscape is as wide as a tablet, but too short for the side-by-side layouts. */
+const TABLET_MIN_HEIGHT = 500;
+
+export function useIsTablet() {
+  const { width, height } = useWindowDimensions();
+  return width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
+}

@@ -1,0 +1,3 @@
+export function LiveSessionBar() {
+  return null;
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+
+export function LiveTabScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.live')} />
+    </Screen>
+  );
+}

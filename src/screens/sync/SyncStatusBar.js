@@ -1,0 +1,3 @@
+export function SyncStatusBar() {
+  return null;
+}
