@@ -15,7 +15,9 @@ import { createPreferencesStore } from './preferencesStore';
  */
 export function createStores({ firebase, storage, createId, appState }, timingOverrides = {}) {
   const timing = { ...DEFAULT_TIMING, ...timingOverrides };
-  const database = createLocalDatabase(storage);
+  const database = createLocalDatabase(storage, ({ hasFailed }) =>
+    library.setStorageError(hasFailed),
+  );
   const connection = createConnectionStore({ firebase, database, appState, timing });
   const { connectionMonitor } = connection;
   const callServer = (name, input) =>

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createReasonError } from '../lib/firebase/errors';
 import { getContent, parseContent } from '../lib/sync/documents';
@@ -33,8 +34,16 @@ function createEdit(collectionName, libraryDocument, overrides) {
   };
 }
 
+/** Returns the edit for "keep mine". A deletion takes their content, so a restore brings that back. */
+function createOverwriteEdit({ collectionName, mine, theirs }) {
+  return mine.deletedAt !== null && theirs.deletedAt === null
+    ? createEdit(collectionName, theirs, { isDeleted: true })
+    : createEdit(collectionName, mine, { baseVersion: theirs.version });
+}
+
 /** The band's songs and setlists. An action resolves once its edit is stored on the device. */
 export function createLibraryStore(context) {
+  const runInOrder = pLimit(1);
   let librarySync = null;
 
   function getSync() {
@@ -48,6 +57,10 @@ export function createLibraryStore(context) {
     const libraryDocument = findDocument(collectionName, id);
     if (!libraryDocument) throw new RangeError(`id ${id} is not in ${collectionName}`);
     return createEdit(collectionName, libraryDocument, { isDeleted });
+  }
+
+  function setDeleted(collectionName, id, isDeleted) {
+    return getSync().enqueueEdits([createDeletionEdit(collectionName, id, isDeleted)]);
   }
 
   async function deleteSong(id) {
@@ -71,12 +84,8 @@ export function createLibraryStore(context) {
         (entry) => entry.collectionName === collectionName && entry.documentId === documentId,
       );
     if (!conflict) return;
-    if (choice === 'theirs') {
-      await getSync().discardEdit(collectionName, documentId);
-    } else {
-      const baseVersion = conflict.theirs.version;
-      await getSync().enqueueEdits([createEdit(collectionName, conflict.mine, { baseVersion })]);
-    }
+    if (choice === 'theirs') await getSync().discardEdit(collectionName, documentId);
+    else await getSync().enqueueEdits([createOverwriteEdit(conflict)]);
   }
 
   /** Rejects with the reason "timeout", "conflict" or "permissionDenied" if the edit stays unsent. */
@@ -94,17 +103,27 @@ export function createLibraryStore(context) {
     }
   }
 
+  /** An action reads the result of the one before it, also if the caller did not wait for that. */
+  function serializeAction(runAction) {
+    return (...parameters) => runInOrder(runAction, ...parameters);
+  }
+
   const store = createStore(() => ({
     ...EMPTY_LIBRARY,
-    saveDocuments: async (documents) => getSync().enqueueEdits(documents.map(parseEdit)),
-    deleteSong,
-    deleteSetlist: async (id) => getSync().enqueueEdits([createDeletionEdit('setlists', id, true)]),
-    restoreDocument: async (collectionName, id) =>
-      getSync().enqueueEdits([createDeletionEdit(collectionName, id, false)]),
-    resolveConflict,
-    dismissRefusal: async (id) => getSync().dismissRefusal(id),
+    /** The mirror or a preference could not be stored, so an offline restart would lack it. */
+    hasStorageError: false,
+    saveDocuments: serializeAction((documents) => getSync().enqueueEdits(documents.map(parseEdit))),
+    deleteSong: serializeAction(deleteSong),
+    deleteSetlist: serializeAction((id) => setDeleted('setlists', id, true)),
+    restoreDocument: serializeAction((collectionName, id) => setDeleted(collectionName, id, false)),
+    resolveConflict: serializeAction(resolveConflict),
+    dismissRefusal: serializeAction((id) => getSync().dismissRefusal(id)),
     waitUntilSent,
   }));
+
+  function setStorageError(hasStorageError) {
+    if (hasStorageError !== store.getState().hasStorageError) store.setState({ hasStorageError });
+  }
 
   function openBand(scope) {
     librarySync = startLibrarySync(context, scope, (view) => store.setState(view));
@@ -115,5 +134,5 @@ export function createLibraryStore(context) {
     };
   }
 
-  return { store, openBand };
+  return { store, openBand, setStorageError };
 }

@@ -16,6 +16,7 @@ export async function startFaultProxy() {
   let heldDeliveries = [];
   let oneWayDelayMs = 0;
   let onNextCommit = null;
+  let downloadedByteCount = 0;
 
   /** Delivers the data and the end of `source`, one side of the connection `link`, in order. */
   function forwardSocket(source, link, deliverChunk, deliverEnd) {
@@ -48,6 +49,9 @@ export async function startFaultProxy() {
       onNextCommit(link);
       onNextCommit = null;
     });
+    upstream.on('data', (chunk) => {
+      downloadedByteCount += chunk.length;
+    });
     const deliverRequest = (chunk) => upstream.write(chunk);
     const deliverReply = (chunk) => (link.onReply ? link.onReply() : client.write(chunk));
     forwardSocket(client, link, deliverRequest, () => upstream.end());
@@ -75,6 +79,7 @@ export async function startFaultProxy() {
   return {
     ports,
     resetConnections,
+    getDownloadedByteCount: () => downloadedByteCount,
 
     /** Passes nothing and reports no error. As TCP retransmits, the traffic arrives on restore. */
     dropTraffic() {
@@ -108,6 +113,7 @@ export async function startFaultProxy() {
     restoreNetwork() {
       isResetting = false;
       isHeld = () => false;
+      onNextCommit = null;
       heldDeliveries.splice(0).forEach((runDelivery) => runDelivery());
     },
 

@@ -36,10 +36,7 @@ function createStoragePersistence(storage) {
  * Starts the data layer of one device, with its own `storage` and its own `proxy` to the emulators.
  * `client.library` is the current state of `client.stores.library`, and so on for each store.
  */
-export async function startTestClient({
-  storage = createMemoryStorage(),
-  timing = FAST_TIMING,
-} = {}) {
+export async function startTestClient({ storage = createMemoryStorage(), timing } = {}) {
   const proxy = await startFaultProxy();
   const appName = randomUUID();
   const foregroundListeners = new Set();
@@ -54,12 +51,14 @@ export async function startTestClient({
     proxy,
     storage,
 
-    async launchApp() {
+    /** `launchTiming` overrides the client's `timing` until the next launch. */
+    async launchApp(launchTiming) {
       const authPersistence = createStoragePersistence(storage);
       const firebase = createEmulatorClients({ authPersistence, appName, ports: proxy.ports });
       const appState = { subscribeToForeground };
       client.firebase = firebase;
-      client.stores = createStores({ firebase, storage, createId: randomUUID, appState }, timing);
+      const services = { firebase, storage, createId: randomUUID, appState };
+      client.stores = createStores(services, { ...FAST_TIMING, ...timing, ...launchTiming });
       stopSync = client.stores.startSync();
       await waitUntil(() => client.account.status !== 'loading');
       await waitUntil(() => client.account.status !== 'ready' || client.library.isLoaded);
@@ -74,9 +73,9 @@ export async function startTestClient({
       appDeletions.push(deleteApp(client.firebase.app));
     },
 
-    async restartApp() {
+    async restartApp(launchTiming) {
       await client.quitApp();
-      await client.launchApp();
+      await client.launchApp(launchTiming);
     },
 
     enterForeground: () => foregroundListeners.forEach((onForeground) => onForeground()),

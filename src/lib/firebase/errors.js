@@ -18,13 +18,14 @@ const REASONS_BY_CODE = new Map([
   ['deadline-exceeded', 'timeout'],
   ['permission-denied', 'permissionDenied'],
   ['unavailable', 'network'],
-  // The Functions and Firestore Lite SDKs give these codes to a request that got no response.
-  ['functions/internal', 'network'],
+  // Firestore Lite gives this code to a request that got no response.
   ['unknown', 'network'],
 ]);
 
 /** Returns the camelCase reason for `error`, which screens translate. */
 export function getErrorReason(error) {
+  // Only the HTTP status in the message tells an unreachable callable from one that crashed.
+  if (error?.code === 'functions/internal' && error.message.endsWith('[0]')) return 'network';
   return error?.details?.reason ?? error?.reason ?? REASONS_BY_CODE.get(error?.code) ?? 'unknown';
 }
 

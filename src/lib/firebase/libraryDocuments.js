@@ -41,10 +41,16 @@ export function createLibraryApi({ firestore, firestoreLite }, bandId) {
   }
 
   return {
-    /** Resolves with `{ documentCount, versionSum }`. Costs one read per 1,000 documents. */
+    /**
+     * Resolves with `{ documentCount, versionSum, cursorMicros }`. The sum includes every write up
+     * to the cursor. Costs one read, plus one per 1,000 documents.
+     */
     async fetchSummary(collectionName) {
+      const reference = getCollection(collectionName);
+      const newest = await getDocs(query(reference, orderBy('updatedAt', 'desc'), limit(1)));
       const fields = { documentCount: count(), versionSum: sum('version') };
-      return (await getAggregate(getCollection(collectionName), fields)).data();
+      const totals = await getAggregate(reference, fields);
+      return { ...totals.data(), cursorMicros: advanceCursor(0, newest.docs) };
     },
 
     async fetchDocument(collectionName, id) {

@@ -76,7 +76,7 @@ export function updateLibraryView(view, changedIds, sources) {
     ...nextView,
     isLoaded: true,
     hasSynced: COLLECTION_NAMES.every((name) => mirrors[name].getCheckpoint().hasSynced),
-    pendingCount: queue.getMutationCount() - nextView.conflicts.length,
+    pendingCount: queue.getMutationCount(),
     refusals: queue.getRefusals(),
   };
 }

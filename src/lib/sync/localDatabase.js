@@ -10,11 +10,12 @@ const READ_RETRY_DELAY_MS = 500;
 /**
  * Reads and writes the tables of storedFormats.js in `storage` (AsyncStorage). Operations run in
  * call order, and a failed write rejects with the reason "storageFailed". In `records`, an array of `[id, value]`,
- * a null value removes the record.
+ * a null value removes the record. `onFlush({ hasFailed })` follows each background write.
  */
-export function createLocalDatabase(storage) {
+export function createLocalDatabase(storage, onFlush) {
   const runInOrder = pLimit(1);
   const bufferedValues = new Map();
+  let isFlushQueued = false;
 
   function runWrite(operation) {
     return runInOrder(operation).catch((error) => {
@@ -46,21 +47,26 @@ export function createLocalDatabase(storage) {
   }
 
   async function flushBuffer() {
+    isFlushQueued = false;
     const entries = [...bufferedValues];
     try {
       await storeEntries(entries);
     } catch {
       // The entries stay in the buffer, so the next flush retries them.
+      onFlush({ hasFailed: true });
       return;
     }
     for (const [key, value] of entries) {
       if (bufferedValues.get(key) === value) bufferedValues.delete(key);
     }
+    onFlush({ hasFailed: false });
   }
 
   /** Writes in the background, for data that the app can work without or download again. */
   function bufferRecords(table, records) {
     records.forEach(([id, value]) => bufferedValues.set(table.prefix + id, value));
+    if (isFlushQueued || records.length === 0) return;
+    isFlushQueued = true;
     runInOrder(flushBuffer);
   }
 

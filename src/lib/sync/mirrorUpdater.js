@@ -73,6 +73,10 @@ export function startMirrorUpdater(context, mirrors, onProgress) {
     const mirroredSum = mirrors[collectionName].getVersionSum();
     const request = libraryApi.fetchSummary(collectionName);
     const summary = await awaitResponse(request, timing.requestTimeoutMs);
+    if (mirroredSum === summary.versionSum) {
+      // Moves the cursor past this device's own writes, which the listener may not have delivered.
+      mirrors[collectionName].acceptChanges([], summary.cursorMicros);
+    }
     return { ...summary, collectionName, mirroredSum };
   }
 

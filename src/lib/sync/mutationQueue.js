@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { coalesceMutation } from './mutations';
+import { rebaseMutation } from './mutations';
 
 /** A version, a device id and a mutation's UUID must fit in the 64 characters that the rules allow. */
 const DEVICE_ID_LENGTH = 12;
@@ -29,9 +29,8 @@ export async function loadMutationQueue({ database, tables, createId }, mirrors,
   }
 
   function createMutation(edit) {
-    return coalesceMutation(
+    return rebaseMutation(
       { ...edit, id: createId(), deviceId: getDeviceId(), savedAt: Date.now() },
-      mutationsByKey.get(getKey(edit)),
       mirrors[edit.collectionName].getDocument(edit.documentId),
     );
   }

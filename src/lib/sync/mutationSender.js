@@ -20,17 +20,6 @@ export function createMutationSender(context, mirrors, queue) {
   const isCreation = (mutation) => mutation.baseVersion === 0 && !getMirrored(mutation);
   const isCurrent = (mutation) => !signal.aborted && queue.isQueued(mutation);
 
-  function commitMutation(mutation) {
-    const { collectionName, documentId } = mutation;
-    return libraryApi.replaceDocument(collectionName, documentId, (fields) => {
-      const serverDocument = fields && parseServerDocument(collectionName, fields);
-      // A read that outlived its timeout must not write over a later edit from this device.
-      const isWritable =
-        isCurrent(mutation) && getMutationStatus(mutation, serverDocument) === 'pending';
-      return isWritable ? applyMutation(mutation, serverDocument, userId) : null;
-    });
-  }
-
   /** The version rule also denies a concurrent save, so only a new read tells what a denial means. */
   async function readAfterRejection({ collectionName, documentId }) {
     const fields = await libraryApi.fetchDocument(collectionName, documentId).catch((error) => {
@@ -41,12 +30,29 @@ export function createMutationSender(context, mirrors, queue) {
     return fields;
   }
 
-  async function sendMutation(mutation) {
-    const request = commitMutation(mutation).catch((error) => {
+  /** Writes `mutation` if it is pending, and resolves with the document that the server holds. */
+  async function commitMutation(mutation) {
+    const { collectionName, documentId } = mutation;
+    let readVersion = 0;
+    try {
+      return await libraryApi.replaceDocument(collectionName, documentId, (fields) => {
+        const serverDocument = fields && parseServerDocument(collectionName, fields);
+        readVersion = fields?.version ?? 0;
+        // A read that outlived its timeout must not write over a later edit from this device.
+        const isWritable =
+          isCurrent(mutation) && getMutationStatus(mutation, serverDocument) === 'pending';
+        return isWritable ? applyMutation(mutation, serverDocument, userId) : null;
+      });
+    } catch (error) {
       if (!isRejectedWrite(error)) throw error;
-      return readAfterRejection(mutation);
-    });
-    const fields = await withTimeout(request, timing.requestTimeoutMs);
+      const fields = await readAfterRejection(mutation);
+      // The concurrent save can be a late commit from this device, which is no conflict.
+      return fields?.version > readVersion ? commitMutation(mutation) : fields;
+    }
+  }
+
+  async function sendMutation(mutation) {
+    const fields = await withTimeout(commitMutation(mutation), timing.requestTimeoutMs);
     if (signal.aborted) return;
 
     const serverDocument = fields && parseServerDocument(mutation.collectionName, fields);

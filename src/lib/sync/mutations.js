@@ -41,15 +41,12 @@ export function getMutationStatus(mutation, serverDocument) {
 }
 
 /**
- * Returns `mutation` as it replaces `queuedMutation` (optional) in the queue. It keeps the older
- * base, so saving again never hides a conflict, and moves it past this device's own writes, because
- * `recentMutationIds` lists only the latest of those.
+ * Moves `baseVersion` past the versions that this device wrote itself. `recentMutationIds` lists
+ * only the latest, so a long run of saves would otherwise end in a false conflict.
  */
-export function coalesceMutation(mutation, queuedMutation, serverDocument) {
-  const baseVersion = Math.min(mutation.baseVersion, queuedMutation?.baseVersion ?? Infinity);
-  const coalesced = { ...mutation, baseVersion };
-  if (!serverDocument || !hasOnlyOwnChanges(coalesced, serverDocument)) return coalesced;
-  return { ...mutation, baseVersion: Math.max(baseVersion, serverDocument.version) };
+export function rebaseMutation(mutation, serverDocument) {
+  if (!serverDocument || !hasOnlyOwnChanges(mutation, serverDocument)) return mutation;
+  return { ...mutation, baseVersion: Math.max(mutation.baseVersion, serverDocument.version) };
 }
 
 /** Returns the document as `userId` sees it while `mutation` is unsent. */

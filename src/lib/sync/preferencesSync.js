@@ -62,11 +62,14 @@ export async function startPreferencesSync(context, { userId, getBandId }, onCha
     storeRecords(tableName, entries);
   }
 
-  /** Resolves with null if the server refuses `request`, because a retry would be refused too. */
-  async function awaitWrite(request) {
+  /** Resolves with null if the server refuses the write, because a retry would be refused too. */
+  async function sendWrite(writeDocument, input) {
+    const abortController = new AbortController();
     try {
+      const request = writeDocument(firebase, { ...input, userId, signal: abortController.signal });
       return await withTimeout(request, timing.requestTimeoutMs);
     } catch (error) {
+      abortController.abort();
       if (!isRejectedWrite(error)) throw error;
       await assertCurrentUser(firebase, userId);
       return null;
@@ -75,8 +78,8 @@ export async function startPreferencesSync(context, { userId, getBandId }, onCha
 
   async function sendProfile(patch) {
     const bandId = getBandId();
-    if (bandId) await awaitWrite(writeMembership(firebase, { userId, bandId }, patch));
-    return awaitWrite(writeProfile(firebase, userId, patch));
+    if (bandId) await sendWrite(writeMembership, { bandId, patch });
+    return sendWrite(writeProfile, { patch });
   }
 
   async function sendPending() {
@@ -86,7 +89,7 @@ export async function startPreferencesSync(context, { userId, getBandId }, onCha
       const patch = getRecord(tableName, id).pendingFields;
       const stored = await (tableName === 'profile'
         ? sendProfile(patch)
-        : awaitWrite(writeSongPreferences(firebase, userId, id, patch)));
+        : sendWrite(writeSongPreferences, { songId: id, patch }));
       const record = removeSentFields(getRecord(tableName, id), patch);
       storeRecords(tableName, [[id, stored ? acceptServerDocument(record, stored) : record]]);
     }
