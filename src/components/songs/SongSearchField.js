@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { IconButton } from '../IconButton';
+import { TextField } from '../TextField';
 
 export function SongSearchField({ value, onChangeText, style }) {
   const { t } = useTranslation();

@@ -1,0 +1,42 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { GroupedList } from '../GroupedList';
+
+/** The songs that match a `useSongSearch`, or the no-results state. */
+export function SongResults({ search, sortOrder, ...listProps }) {
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const { query, setQuery, matchingSongs } = search;
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query, sortOrder]);
+
+  if (matchingSongs.length > 0) {
+    return <GroupedList ref={listRef} items={matchingSongs} {...listProps} />;
+  }
+  if (query === '') {
+    return (
+      <EmptyState
+        icon="musical-notes-outline"
+        title={t('library.empty.title')}
+        message={t('library.picker.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('library.noResults.title')}
+      message={t('library.noResults.message', { query })}
+    >
+      <Button
+        variant="secondary"
+        label={t('library.noResults.showAll')}
+        onPress={() => setQuery('')}
+      />
+    </EmptyState>
+  );
+}
