@@ -1,5 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { createTtlCache } from './ttlCache.js';
 
 /** How long a renamed song can keep its old title on the guest page. */
 const CACHE_TTL_MS = 60_000;
@@ -11,31 +12,22 @@ const listedSongSchema = z.object({
 });
 
 /** Without this per-instance cache, every state request would read each song of the setlist. */
-const cacheEntriesByPath = new Map();
-
-function evictExpiredEntries(nowMs) {
-  for (const [path, { expiresAtMs }] of cacheEntriesByPath) {
-    if (expiresAtMs <= nowMs) {
-      cacheEntriesByPath.delete(path);
-    }
-  }
-}
+const songCache = createTtlCache(CACHE_TTL_MS);
 
 /**
  * Returns a Map from each of `songIds` to `{ title, artist }`, or to null if the song is missing,
  * deleted or invalid.
  */
 export async function getSongTitles(bandReference, songIds) {
-  const nowMs = Date.now();
-  evictExpiredEntries(nowMs);
   const songsById = new Map();
   const uncachedReferences = [];
   for (const songId of new Set(songIds)) {
     const reference = bandReference.collection('songs').doc(songId);
-    if (cacheEntriesByPath.has(reference.path)) {
-      songsById.set(songId, cacheEntriesByPath.get(reference.path).song);
-    } else {
+    const cachedSong = songCache.getValue(reference.path);
+    if (cachedSong === undefined) {
       uncachedReferences.push(reference);
+    } else {
+      songsById.set(songId, cachedSong);
     }
   }
   if (uncachedReferences.length === 0) {
@@ -46,7 +38,7 @@ export async function getSongTitles(bandReference, songIds) {
   for (const snapshot of await getFirestore().getAll(...uncachedReferences, { fieldMask })) {
     const { data } = listedSongSchema.safeParse(snapshot.data());
     const song = data ? { title: data.title, artist: data.artist } : null;
-    cacheEntriesByPath.set(snapshot.ref.path, { song, expiresAtMs: nowMs + CACHE_TTL_MS });
+    songCache.setValue(snapshot.ref.path, song);
     songsById.set(snapshot.id, song);
   }
   return songsById;

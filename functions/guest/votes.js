@@ -3,8 +3,12 @@ import { z } from 'zod';
 import { MAX_POLL_OPTION_COUNT, MIN_POLL_OPTION_COUNT } from '../shared/limits.js';
 import { GuestError } from './guestError.js';
 import { assertCapacity, countDocuments } from './quotas.js';
+import { createTtlCache } from './ttlCache.js';
 
 const MAX_VOTE_COUNT_PER_POLL = 5000;
+const CAPACITY_CHECK_TTL_MS = 2000;
+
+const capacityCheckCache = createTtlCache(CAPACITY_CHECK_TTL_MS);
 
 const openPollSchema = z.object({
   question: z.string(),
@@ -46,6 +50,16 @@ export async function getDeviceVote(guest) {
   return { vote: vote ? { pollId: vote.pollId, optionIndex: vote.optionIndex } : null };
 }
 
+/** A burst of votes shares one count of `votes`, whose cost grows with the poll. */
+function assertVoteCapacity(votes) {
+  let capacityCheck = capacityCheckCache.getValue(votes.path);
+  if (!capacityCheck) {
+    capacityCheck = assertCapacity(votes, MAX_VOTE_COUNT_PER_POLL);
+    capacityCheckCache.setValue(votes.path, capacityCheck);
+  }
+  return capacityCheck;
+}
+
 /** Stores one document per vote, named by deviceHash, so voters share no written document. */
 export async function castVote(guest, { pollId, optionIndex }) {
   const { session, deviceHash } = guest;
@@ -54,7 +68,7 @@ export async function castVote(guest, { pollId, optionIndex }) {
   }
   const pollReference = getActivePollReference(guest);
   const votes = pollReference.collection('votes');
-  await assertCapacity(votes, MAX_VOTE_COUNT_PER_POLL);
+  await assertVoteCapacity(votes);
   try {
     await getFirestore().runTransaction(async (transaction) => {
       const pollSnapshot = await transaction.get(pollReference);

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { ENGLISH_MESSAGES } from '../../web/guest/locales/en';
-import { TURKISH_MESSAGES } from '../../web/guest/locales/tr';
+import ENGLISH_MESSAGES from '../../web/guest/locales/en.json';
+import TURKISH_MESSAGES from '../../web/guest/locales/tr.json';
 
 const PAGE_DIRECTORY = path.join(__dirname, '../../web/guest');
 

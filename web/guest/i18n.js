@@ -1,29 +1,37 @@
 import { bindView } from './dom.js';
-import { ENGLISH_MESSAGES } from './locales/en.js';
-import { TURKISH_MESSAGES } from './locales/tr.js';
 import { readStoredValue, writeStoredValue } from './storage.js';
 import { getState, setState } from './store.js';
 
-const MESSAGES = { en: ENGLISH_MESSAGES, tr: TURKISH_MESSAGES };
+const LANGUAGES = ['en', 'tr'];
 
 export function detectLanguage() {
   const browserLanguages = navigator.languages.map((tag) => tag.split('-')[0]);
-  return [readStoredValue('language'), ...browserLanguages, 'en'].find((code) => code in MESSAGES);
+  const candidates = [readStoredValue('language'), ...browserLanguages, ...LANGUAGES];
+  return candidates.find((language) => LANGUAGES.includes(language));
 }
 
 export function getOtherLanguage() {
   return getState().language === 'en' ? 'tr' : 'en';
 }
 
-export function switchLanguage() {
+export async function loadLanguage(language) {
+  const response = await fetch(`/guest/locales/${language}.json`);
+  setState({ language, messages: await response.json() });
+}
+
+export async function switchLanguage() {
   const language = getOtherLanguage();
   writeStoredValue('language', language);
-  setState({ language });
+  try {
+    await loadLanguage(language);
+  } catch {
+    setState({ isOffline: true });
+  }
 }
 
 /** Returns the message `key` with each {name} replaced by `values[name]`. */
 export function getText(key, values) {
-  return MESSAGES[getState().language][key].replace(/{(\w+)}/g, (_, name) => values[name]);
+  return getState().messages[key].replace(/{(\w+)}/g, (_, name) => values[name]);
 }
 
 /** Keeps the message `key` in `element` when the language changes. */

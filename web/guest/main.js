@@ -1,7 +1,7 @@
 import { bindView, createElement } from './dom.js';
-import { detectLanguage, getText } from './i18n.js';
+import { detectLanguage, getText, loadLanguage } from './i18n.js';
 import { startPolling } from './polling.js';
-import { setState, subscribeToState } from './store.js';
+import { subscribeToState } from './store.js';
 import { createHeader, createNowPlayingCard } from './views/header.js';
 import { renderEmptyState, renderNotice } from './views/parts.js';
 import { createPollCard } from './views/poll.js';
@@ -9,7 +9,7 @@ import { createRequestCard } from './views/requests.js';
 import { createSetlist } from './views/setlist.js';
 import { createTipBar } from './views/tips.js';
 
-setState({ language: detectLanguage() });
+await loadLanguage(detectLanguage());
 
 const offlineBanner = bindView(
   createElement('div', { class: 'offline-banner', role: 'status' }),

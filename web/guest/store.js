@@ -2,6 +2,7 @@ const listeners = [];
 
 let state = {
   language: null,
+  messages: null,
   shared: JSON.parse(document.body.dataset.sharedState),
   device: { requests: [], vote: null, latestTip: null },
   requestRetryAtMs: 0,

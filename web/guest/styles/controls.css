@@ -43,6 +43,7 @@ label {
   font-weight: 700;
   text-decoration: none;
   cursor: pointer;
+  -webkit-tap-highlight-color: transparent;
 }
 
 .button:active,
@@ -126,6 +127,10 @@ input:focus-visible {
   border-radius: 12px;
   background: #352f27;
   color: var(--amber);
+}
+
+.notice b {
+  font-size: 1.375rem;
 }
 
 .chip {

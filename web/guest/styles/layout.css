@@ -1,5 +1,5 @@
-html {
-  scroll-padding: 64px 0 120px;
+main :focus {
+  scroll-margin: 64px 0 120px;
 }
 
 body,
@@ -27,8 +27,13 @@ ol {
 }
 
 [hidden],
-:is(div, p, section, h1):empty {
+:is(section, h1):empty {
   display: none !important;
+}
+
+/* An empty live region must stay rendered. */
+:is(div, p):empty {
+  position: absolute;
 }
 
 [tabindex='-1'] {
@@ -70,6 +75,7 @@ header h1 {
 }
 
 .venue {
+  padding: 10px 0;
   color: var(--text-secondary);
   font-size: 0.875rem;
   font-weight: 700;

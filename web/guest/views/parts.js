@@ -32,9 +32,9 @@ export function renderButton(variant, label, onClick) {
   return createElement('button', { type: 'button', class: `button ${variant}`, onClick }, label);
 }
 
-export function renderNotice(iconName, ...content) {
-  const message = createElement('span', {}, content);
-  return createElement('p', { class: 'notice' }, renderIcon(iconName), message);
+export function renderNotice(iconName, text, accessory) {
+  const message = createElement('span', { class: 'grow' }, text);
+  return createElement('p', { class: 'notice' }, renderIcon(iconName), message, accessory);
 }
 
 export function renderEmptyState(iconName, title, hint, headingTagName = 'h3') {

@@ -1,9 +1,12 @@
 import { bindView, createElement } from '../dom.js';
 import { formatNumber, getText } from '../i18n.js';
 import { refreshDeviceState } from '../polling.js';
-import { subscribeToState } from '../store.js';
+import { getState, subscribeToState } from '../store.js';
 import { createWriteAction } from '../writeAction.js';
 import { renderButton, renderIcon } from './parts.js';
+
+/** The floor of the chosen option's count, since cached counts can predate the guest's vote. */
+let minVoteCount = 1;
 
 /** Leaves the counts out until the guest has voted, so other votes do not replace the buttons. */
 function selectPoll({ shared: { poll }, device: { vote } }) {
@@ -15,8 +18,7 @@ function selectPoll({ shared: { poll }, device: { vote } }) {
   }
   const options = poll.options.map(({ text, voteCount }, optionIndex) => {
     const isChosen = optionIndex === vote.optionIndex;
-    // The cached counts can predate the guest's own vote.
-    return { text, isChosen, voteCount: isChosen ? Math.max(voteCount, 1) : voteCount };
+    return { text, isChosen, voteCount: isChosen ? Math.max(voteCount, minVoteCount) : voteCount };
   });
   return { ...poll, options, hasVoted: true };
 }
@@ -54,15 +56,18 @@ export function createPollCard() {
   subscribeToState(({ shared }) => {
     if (shared.poll?.id !== shownPollId) {
       shownPollId = shared.poll?.id;
+      minVoteCount = 1;
       showError(null);
     }
   });
 
   async function castVote(vote, button) {
+    minVoteCount = getState().shared.poll.options[vote.optionIndex].voteCount + 1;
     const { data, error } = await sendInput(vote, button);
     if (data) {
       card.focus();
     } else if (error?.reason === 'alreadyVoted') {
+      minVoteCount = 1;
       await refreshDeviceState();
     }
   }

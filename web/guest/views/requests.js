@@ -27,7 +27,7 @@ function createRateLimitNotice() {
   return bindView(
     createElement('div', { role: 'status' }),
     (state) => selectRemainingSec(state) > 0,
-    () => renderNotice('clock', getText('requestRateLimited'), ' ', timer),
+    () => renderNotice('clock', getText('requestRateLimited'), timer),
   );
 }
 

@@ -24,7 +24,7 @@ function selectTipStep({ shared, device: { latestTip: tip } }) {
   return isShown ? { step: tip.status, tip } : { step: 'amount' };
 }
 
-function createTipSteps() {
+function createTipSteps(closeDialog) {
   const container = createElement('div', { class: 'stack', tabindex: -1 });
   const tipAction = createWriteAction('tips', {
     rateLimited: 'tipRateLimited',
@@ -59,8 +59,9 @@ function createTipSteps() {
     amount: () => [amountForm, errorView],
     pending: (tip) => [
       renderPaymentInstructions(tip),
+      renderButton('secondary', getText('done'), closeDialog),
       failureAction.errorView,
-      renderButton('secondary', getText('reportFailure'), ({ target }) =>
+      renderButton('plain', getText('reportFailure'), ({ target }) =>
         sendAndFocus(failureAction, { tipId: tip.id }, target),
       ),
       renderNewTipButton('tipAgain', tip),
@@ -80,6 +81,7 @@ function createTipSteps() {
 }
 
 function createTipDialog() {
+  const closeDialog = () => dialog.close();
   const closeLabel = bindText(createElement('span', { class: 'sr-only' }), 'close');
   const dialog = createElement(
     'dialog',
@@ -88,9 +90,9 @@ function createTipDialog() {
       'div',
       { class: 'dialog-header' },
       bindText(createElement('h2', { id: 'tip-title', class: 'grow' }), 'tipBand'),
-      renderButton('secondary round', [renderIcon('close'), closeLabel], () => dialog.close()),
+      renderButton('secondary round', [renderIcon('close'), closeLabel], closeDialog),
     ),
-    createTipSteps(),
+    createTipSteps(closeDialog),
   );
   return dialog;
 }
