@@ -7,6 +7,7 @@ import { createConnectionStore } from './connectionStore';
 import { createDeviceSettingsStore } from './deviceSettingsStore';
 import { createDrafts } from './drafts';
 import { createLibraryStore } from './libraryStore';
+import { createLiveStore } from './liveStore';
 import { createPreferencesStore } from './preferencesStore';
 
 /**
@@ -29,9 +30,14 @@ export function createStores({ firebase, storage, createId, appState }, timingOv
   const band = createBandStore(context);
   const library = createLibraryStore(context);
   const drafts = createDrafts(context);
+  const live = createLiveStore({
+    ...context,
+    connectionStore: connection.store,
+    libraryStore: library.store,
+  });
 
   function openBand(scope) {
-    const closeFunctions = [band, library, drafts].map((part) => part.openBand(scope));
+    const closeFunctions = [band, library, drafts, live].map((part) => part.openBand(scope));
     return () => closeFunctions.forEach((closeBand) => closeBand());
   }
 
@@ -54,6 +60,7 @@ export function createStores({ firebase, storage, createId, appState }, timingOv
     account: account.store,
     band: band.store,
     library: library.store,
+    live: live.store,
     preferences: preferences.store,
     connection: connection.store,
     deviceSettings: deviceSettings.store,

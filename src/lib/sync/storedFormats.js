@@ -69,6 +69,10 @@ export function getBandTables(scope) {
     band: defineTable(`${prefix}band/`, (value) => isString(value.name)),
     /** The array of memberships. */
     members: defineTable(`${prefix}members/`, Array.isArray),
+    /** The band's newest live session, ended or not. */
+    latestSession: defineTable(`${prefix}latestSession/`, (value) =>
+      Array.isArray(value.playedItems),
+    ),
     /** By document id: the result of `parseServerDocument`. */
     songs: defineTable(`${prefix}songs/`, isMirroredDocument),
     setlists: defineTable(`${prefix}setlists/`, isMirroredDocument),

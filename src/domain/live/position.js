@@ -1,0 +1,49 @@
+// `items` is a setlist's items. In a planned break, `currentItemId` is the break's item and
+// `currentSongId` is null. In an unplanned break, both still name the interrupted song.
+
+export const isSongItem = (item) => item.kind === 'song';
+
+export function findItemIndex(items, itemId) {
+  return items.findIndex((item) => item.id === itemId);
+}
+
+export function isItemPlayed(session, item) {
+  return session.playedItems.some(({ itemId }) => itemId === item.id);
+}
+
+export function isPlannedBreak(session) {
+  return session.state === 'break' && session.currentSongId === null;
+}
+
+/**
+ * Returns the song item after the current item, or null. Without a current item in `items`, as
+ * before the start or after its removal, that is the first unplayed song.
+ */
+export function findNextSongItem(session, items) {
+  const currentIndex = findItemIndex(items, session.currentItemId);
+  const candidates =
+    currentIndex === -1
+      ? items.filter((item) => !isItemPlayed(session, item))
+      : items.slice(currentIndex + 1);
+  return candidates.find(isSongItem) ?? null;
+}
+
+/** Returns the item that Next moves to: the next song, a planned break before it, or null. */
+export function findNextItem(session, items) {
+  const songItem = findNextSongItem(session, items);
+  const currentIndex = findItemIndex(items, session.currentItemId);
+  if (!songItem || currentIndex === -1) return songItem;
+  const itemsBetween = items.slice(currentIndex + 1, items.indexOf(songItem));
+  return itemsBetween.find((item) => item.kind === 'break') ?? songItem;
+}
+
+/**
+ * Returns whether a device stays on its `localPosition` when the session moves. A position chosen
+ * offline is what the band is playing, so a session that is still catching up must not undo it.
+ */
+export function shouldKeepLocalPosition(localPosition, session, items) {
+  return (
+    localPosition.isChosenOffline &&
+    findItemIndex(items, localPosition.itemId) > findItemIndex(items, session.currentItemId)
+  );
+}

@@ -1,0 +1,158 @@
+import { createStore } from 'zustand/vanilla';
+import { isSongItem, shouldKeepLocalPosition } from '../domain/live/position';
+import { reduceSession } from '../domain/live/reduceSession';
+import { createReasonError } from '../lib/firebase/errors';
+import { createLiveSessionApi } from '../lib/firebase/liveSessions';
+import { withTimeout } from '../lib/firebase/timeout';
+import { startLiveSessionMirror } from './liveSessionMirror';
+import { createLiveSetlistEdits } from './liveSetlistEdits';
+import { createLiveWriter } from './liveWriter';
+import { waitForState } from './waitForState';
+
+/** A second action this soon after the first is part of a double tap. */
+const DEFAULT_DOUBLE_TAP_MS = 600;
+
+const EMPTY_LIVE = {
+  /** The device's copy of the session has been read. */
+  isLoaded: false,
+  /** The band's active, unexpired session. */
+  liveSession: null,
+  /** The band's newest session, also after it has ended. */
+  latestSession: null,
+  /** The listener has the server's current session. */
+  isListening: false,
+  /** `dispatchAction` ignores calls for now. */
+  isDispatching: false,
+  /** `{ itemId, isChosenOffline }` while this device shows another song than the session's. */
+  localPosition: null,
+  /** The result of `loadStartedSessions`. */
+  startedSessions: null,
+};
+
+/** The band's live session. No action is queued: each needs the server and rejects without it. */
+export function createLiveStore(context) {
+  const { firebase, callServer, connectionMonitor, connectionStore, libraryStore } = context;
+  const { requestTimeoutMs, doubleTapMs = DEFAULT_DOUBLE_TAP_MS } = context.timing;
+  let openScope = null;
+
+  function getScope() {
+    if (!openScope) throw createReasonError('notMember', 'No band is open');
+    return openScope;
+  }
+
+  function getItems({ setlistId }) {
+    const { setlistsById, songsById } = libraryStore.getState();
+    return (setlistsById[setlistId]?.items ?? []).filter(
+      (item) => !isSongItem(item) || songsById[item.songId]?.deletedAt === null,
+    );
+  }
+
+  function handleSessions({ latestSession, liveSession }) {
+    const { liveSession: previous, localPosition } = store.getState();
+    const isKept =
+      localPosition &&
+      liveSession &&
+      liveSession.id === previous?.id &&
+      (liveSession.currentItemId === previous.currentItemId ||
+        shouldKeepLocalPosition(localPosition, liveSession, getItems(liveSession)));
+    store.setState({
+      isLoaded: true,
+      latestSession,
+      liveSession,
+      localPosition: isKept ? localPosition : null,
+    });
+  }
+
+  /** Sends an action of `reduceSession`, unless one is in flight or has just been sent. */
+  async function dispatchAction(action) {
+    if (store.getState().isDispatching) return;
+    store.setState({ isDispatching: true });
+    const doubleTapEnd = new Promise((resolve) => setTimeout(resolve, doubleTapMs));
+    try {
+      await getScope().writeSession(({ session }) => {
+        const nowMs = connectionStore.getState().getServerTimeMs();
+        return reduceSession(session, action, { items: getItems(session), nowMs });
+      });
+      store.setState({ localPosition: null });
+      await doubleTapEnd;
+    } finally {
+      store.setState({ isDispatching: false });
+    }
+  }
+
+  /** Shows the song item `itemId` on this device only, or with null the session's position. */
+  function setLocalItem(itemId) {
+    const { liveSession, isListening, localPosition } = store.getState();
+    const isChosenOffline =
+      !isListening ||
+      !connectionStore.getState().isOnline ||
+      Boolean(localPosition?.isChosenOffline);
+    const isLive =
+      itemId === null || (liveSession?.state === 'playing' && itemId === liveSession.currentItemId);
+    store.setState({ localPosition: isLive ? null : { itemId, isChosenOffline } });
+  }
+
+  async function createLiveSession({ setlistId, replacedSessionId = null }) {
+    const input = { bandId: getScope().bandId, setlistId, replacedSessionId };
+    const { sessionId } = await callServer('createLiveSession', input);
+    await waitForState(store, (state) => state.latestSession?.id === sessionId, requestTimeoutMs);
+  }
+
+  async function loadStartedSessions(maxCount) {
+    const scope = getScope();
+    const request = withTimeout(scope.api.fetchStartedSessions(maxCount), requestTimeoutMs);
+    const startedSessions = await connectionMonitor.watchRequest(request);
+    if (scope === openScope) store.setState({ startedSessions });
+  }
+
+  const callSessionFunction = async (name, sessionId) =>
+    callServer(name, { bandId: getScope().bandId, sessionId });
+
+  const store = createStore(() => ({
+    ...EMPTY_LIVE,
+    dispatchAction,
+    setLocalItem,
+    createLiveSession,
+    loadStartedSessions,
+    takeOverLiveSession: (sessionId) => callSessionFunction('takeOverLiveSession', sessionId),
+    endLiveSession: (sessionId) => callSessionFunction('endLiveSession', sessionId),
+
+    /**
+     * The leader's write. `createPatch({ session, transaction, sessionReference })` returns the
+     * session's new fields, or null to write nothing, and can add writes to the Firestore Lite
+     * `transaction`. It can run twice.
+     */
+    writeLiveSession: async (createPatch) => getScope().writeSession(createPatch),
+    /** `placement` is "next" or "endOfSet". */
+    queueSong: async (songId, placement) => getScope().queueSong(songId, placement),
+    editLiveItems: async (getNewItems) => getScope().editLiveItems(getNewItems),
+    /** Rejects with the reason "conflict" unless the server's setlist is at `edit.baseVersion`. */
+    saveLiveSetlist: async (edit) => getScope().saveLiveSetlist(edit),
+  }));
+
+  function openBand(scope) {
+    const { userId, bandId } = scope;
+    const api = createLiveSessionApi(firebase, bandId);
+    const mirror = startLiveSessionMirror(context, {
+      api,
+      scope,
+      onSessions: handleSessions,
+      onListening: (isListening) => store.setState({ isListening }),
+    });
+    const writeSession = createLiveWriter(context, {
+      api,
+      userId,
+      getSession: () => store.getState().liveSession,
+      onSession: mirror.acceptSession,
+    });
+    const setlistEdits = createLiveSetlistEdits(context, { api, userId, writeSession });
+    openScope = { bandId, api, writeSession, ...setlistEdits };
+    return () => {
+      mirror.stopMirror();
+      openScope = null;
+      store.setState(EMPTY_LIVE);
+    };
+  }
+
+  return { store, openBand };
+}
