@@ -15,12 +15,19 @@ const MIN_COLUMN_WIDTH_EM = 20;
 
 /**
  * The whole chart of `sections`, from `prepareSections`, for a scrolling parent. It uses two columns
- * where `width` allows, and draws nothing until `width` is known.
+ * where `width` allows unless `isSingleColumn`, and draws nothing until `width` is known.
  */
-export function ChartView({ sections, role, fontSize = CHART_FONT_SIZE, width }) {
+export function ChartView({
+  sections,
+  role,
+  fontSize = CHART_FONT_SIZE,
+  width,
+  isSingleColumn = false,
+}) {
   const { t } = useTranslation();
   const scaledFontSize = fontSize * useWindowDimensions().fontScale;
-  const hasTwoColumns = getColumnWidth(width, 2) >= MIN_COLUMN_WIDTH_EM * scaledFontSize;
+  const hasTwoColumns =
+    !isSingleColumn && getColumnWidth(width, 2) >= MIN_COLUMN_WIDTH_EM * scaledFontSize;
   const columnWidth = getColumnWidth(width, hasTwoColumns ? 2 : 1);
 
   const metrics = useMemo(

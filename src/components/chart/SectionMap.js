@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { summarizeSection } from '../../domain/layout/sectionText';
 import { createStylesHook } from '../../hooks/createStylesHook';
@@ -9,7 +9,7 @@ import { Card } from '../Card';
 import { getSectionColorName } from './sectionColors';
 
 /** The drummer's view of `sections`: each with its repeat count, first words and notes. */
-export function SectionMap({ sections }) {
+export function SectionMap({ sections, textScale = 1 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const summaries = sections
@@ -20,35 +20,47 @@ export function SectionMap({ sections }) {
   return (
     <Card testID="section-map" style={styles.card}>
       {summaries.map((summary, index) => (
-        <SectionMapRow key={summary.id} summary={summary} hasDivider={index > 0} />
+        <SectionMapRow
+          key={summary.id}
+          summary={summary}
+          textScale={textScale}
+          hasDivider={index > 0}
+        />
       ))}
     </Card>
   );
 }
 
-function SectionMapRow({ summary, hasDivider }) {
+function SectionMapRow({ summary, textScale, hasDivider }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { type, name, repeatMark, firstWords, notes } = summary;
   const colorName = getSectionColorName(type);
+  const getTextProps = (variant) => ({
+    variant,
+    style: {
+      fontSize: TYPOGRAPHY[variant].fontSize * textScale,
+      lineHeight: TYPOGRAPHY[variant].lineHeight * textScale,
+    },
+  });
   return (
     <View accessible style={[styles.row, hasDivider && styles.divider]}>
       <View style={[styles.rule, { backgroundColor: colors[colorName] }]} />
       <View style={styles.texts}>
-        {name !== '' && <AppText variant="subheading">{name}</AppText>}
+        {name !== '' && <AppText {...getTextProps('subheading')}>{name}</AppText>}
         {firstWords !== '' && (
-          <AppText variant={name === '' ? 'body' : 'caption'} color="textSecondary">
+          <AppText {...getTextProps(name === '' ? 'body' : 'caption')} color="textSecondary">
             {firstWords}
           </AppText>
         )}
         {notes.map((note, index) => (
-          <AppText key={index} variant="captionBold" color="accent">
+          <AppText key={index} {...getTextProps('captionBold')} color="accent">
             {note}
           </AppText>
         ))}
       </View>
       {repeatMark !== '' && (
-        <AppText variant="heading" color={colorName} isTabular>
+        <AppText {...getTextProps('heading')} color={colorName} isTabular>
           {repeatMark}
         </AppText>
       )}

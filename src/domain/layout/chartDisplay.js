@@ -63,3 +63,8 @@ export function prepareSections(sections, display, role) {
     ? displayedSections
     : displayedSections.map(removeTablature);
 }
+
+/** Returns whether `sections` show tablature, which is never transposed, outside the band's key. */
+export function hasUntransposedTablature(sections, display) {
+  return display.transpose !== 0 && sections.some(({ lines }) => lines.some(isTablatureLine));
+}

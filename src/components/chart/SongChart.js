@@ -1,0 +1,11 @@
+import { useSongChart } from '../../hooks/useSongChart';
+import { ChartScrollView } from './ChartScrollView';
+
+/**
+ * Fills its parent with the scrolling chart of `song`, under the element `header`. It is in the key
+ * of `setItem` if there is one, and for the member's default role unless `role` is given.
+ */
+export function SongChart({ song, setItem, role, header }) {
+  const chart = useSongChart({ song, setItem, role });
+  return <ChartScrollView chart={chart} header={header} />;
+}
