@@ -3,21 +3,18 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { endMembership, leaveOptionsSchema } from '../bands/leaveBand.js';
 import { findCurrentBandId } from '../bands/memberships.js';
 import { createCallableError, defineCallable } from '../callables/defineCallable.js';
+import { getProfileReference } from '../callables/references.js';
 
 const MAX_SIGN_IN_AGE_SEC = 5 * 60;
 
 // The Auth user is deleted last, so that they can repeat the call after a failure in any step.
 export const deleteAccount = defineCallable(leaveOptionsSchema, async ({ input, userId, auth }) => {
   assertRecentSignIn(auth.token.auth_time);
-  const firestore = getFirestore();
-  const bandId = await firestore.runTransaction(
-    (transaction) => findCurrentBandId(transaction, userId),
-    { readOnly: true },
-  );
+  const bandId = await findCurrentBandId(userId);
   if (bandId) {
     await endMembership({ ...input, bandId, userId });
   }
-  await firestore.recursiveDelete(firestore.collection('users').doc(userId));
+  await getFirestore().recursiveDelete(getProfileReference(userId));
   await deleteAuthUser(userId);
 });
 

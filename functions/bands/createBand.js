@@ -6,7 +6,7 @@ import { findUnusedInviteCode, getInviteCodeReference } from './inviteCodes.js';
 import {
   createAlreadyInBandError,
   createMembership,
-  findCurrentBandId,
+  lockCurrentBandId,
   newMemberSchema,
 } from './memberships.js';
 
@@ -14,7 +14,7 @@ export const createBand = defineCallable(
   newMemberSchema.extend({ name: bandNameSchema }),
   ({ input: { name, instrument, displayName }, userId }) =>
     getFirestore().runTransaction(async (transaction) => {
-      const currentBandId = await findCurrentBandId(transaction, userId);
+      const currentBandId = await lockCurrentBandId(transaction, userId);
       if (currentBandId) {
         const band = (await transaction.get(getBandReference(currentBandId))).data();
         const isRetry = band.createdBy === userId && band.name === name;

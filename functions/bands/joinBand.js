@@ -6,7 +6,7 @@ import { recordJoinFailure, requireJoinQuota } from './joinRateLimit.js';
 import {
   createAlreadyInBandError,
   createMembership,
-  findCurrentBandId,
+  lockCurrentBandId,
   newMemberSchema,
 } from './memberships.js';
 
@@ -35,7 +35,7 @@ async function redeemInviteCode(transaction, { inviteCode, userId, instrument, d
   }
 
   const bandId = inviteCodeSnapshot.get('bandId');
-  const currentBandId = await findCurrentBandId(transaction, userId);
+  const currentBandId = await lockCurrentBandId(transaction, userId);
   if (!currentBandId) {
     createMembership(transaction, { bandId, userId, role: 'member', instrument, displayName });
   } else if (currentBandId !== bandId) {

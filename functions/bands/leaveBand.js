@@ -44,11 +44,13 @@ export async function endMembership({ bandId, userId, isBandDeletionConfirmed })
   }
 }
 
-/** Returns the band's memberships without that of `userId`, oldest first. */
+/** Returns the band's other memberships and locks them, so two admins cannot both leave. */
 async function listOtherMembers(transaction, { bandId, userId }) {
-  const query = getBandReference(bandId).collection('memberships').orderBy('joinedAt');
-  const { docs } = await transaction.get(query);
-  return docs.filter(({ id }) => id !== userId).map((snapshot) => snapshot.data());
+  const references = await getBandReference(bandId).collection('memberships').listDocuments();
+  const snapshots = await transaction.getAll(...references);
+  return snapshots
+    .filter((snapshot) => snapshot.exists && snapshot.id !== userId)
+    .map((snapshot) => snapshot.data());
 }
 
 function requireRemainingAdmin(otherMembers) {

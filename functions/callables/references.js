@@ -1,5 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
+export function getProfileReference(userId) {
+  return getFirestore().collection('users').doc(userId);
+}
+
 export function getBandReference(bandId) {
   return getFirestore().collection('bands').doc(bandId);
 }
