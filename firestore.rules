@@ -20,12 +20,17 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
     }
 
+    // size() counts an emoji twice, so it would refuse texts that the app's schemas accept.
+    function countCodePoints(text) {
+      return text.replace('(?s).', '-').size();
+    }
+
     function isText(value, maxLength) {
-      return value is string && value.size() >= 1 && value.size() <= maxLength;
+      return value is string && value != '' && countCodePoints(value) <= maxLength;
     }
 
     function isNullableText(value, maxLength) {
-      return value == null || (value is string && value.size() <= maxLength);
+      return value == null || (value is string && countCodePoints(value) <= maxLength);
     }
 
     function isIntInRange(value, min, max) {
