@@ -1,0 +1,64 @@
+import dayjs from 'dayjs';
+import { Timestamp } from 'firebase-admin/firestore';
+import { adminFirestore } from '../../dev/seed/adminClients';
+import { seedBand } from '../../dev/seed/seedDocuments';
+import { buildSetlist, buildSong } from '../support/builders';
+import { seedLiveSession } from '../support/seedLiveSession';
+
+export const NEW_MEMBER_FIELDS = { instrument: 'bass', displayName: 'Bassist' };
+
+/**
+ * Seeds a band with a song, a setlist and `memberCount` users: `admin`, then the plain members
+ * `leader` and `member`.
+ */
+export async function seedTestBand({ memberCount = 3 } = {}) {
+  const songs = [buildSong()];
+  const setlist = buildSetlist({ songs });
+  const band = await seedBand({ members: Array(memberCount).fill({}), songs, setlists: [setlist] });
+  const [admin, leader, member] = band.members;
+  return {
+    ...band,
+    admin,
+    leader,
+    member,
+    setlistId: setlist.id,
+    bandPath: `bands/${band.bandId}`,
+  };
+}
+
+/** Seeds a test band whose `leader` leads a playing session with `sessionFields`. */
+export async function seedLiveBand(sessionFields = {}) {
+  const band = await seedTestBand();
+  const session = await seedLiveSession(band, {
+    leaderId: band.leader.userId,
+    state: 'playing',
+    ...sessionFields,
+  });
+  return { ...band, ...session, sessionPath: `${band.bandPath}/sessions/${session.sessionId}` };
+}
+
+/** Returns the data of the document at `path`, or null if it does not exist. */
+export async function readDocument(path) {
+  return (await adminFirestore.doc(path).get()).data() ?? null;
+}
+
+export async function readCollection(path) {
+  return (await adminFirestore.collection(path).get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** Returns "ok" if `call` resolves, and the reason of its error otherwise. */
+export function getOutcome(call) {
+  return call.then(
+    () => 'ok',
+    (error) => error.details?.reason ?? Promise.reject(error),
+  );
+}
+
+export async function getSortedOutcomes(calls) {
+  return (await Promise.all(calls.map(getOutcome))).sort();
+}
+
+/** @example getPastTimestamp(30, 'minutes') */
+export function getPastTimestamp(amount, unit) {
+  return Timestamp.fromDate(dayjs().subtract(amount, unit).toDate());
+}
