@@ -15,6 +15,8 @@ const INSTRUMENTS = {
   keys: { getVoicing: getKeyboardVoicing, getLabel: getKeyboardLabel, Diagram: KeyboardDiagram },
 };
 
+export const DIAGRAM_ROLES = Object.keys(INSTRUMENTS);
+
 /**
  * A diagram for each distinct name in `chords` that has a known voicing. Roles other than guitar
  * and keys get no strip.
