@@ -14,7 +14,7 @@ import { EDITOR_ROUTES } from '../screens/editor/routes';
 import { LIBRARY_ROUTES } from '../screens/library/routes';
 import { LIVE_ROUTES } from '../screens/live/routes';
 import { SETLIST_ROUTES } from '../screens/setlists/routes';
-import { SETTINGS_ROUTES } from '../screens/settings/routes';
+import { DELETE_ACCOUNT_ROUTE, SETTINGS_ROUTES } from '../screens/settings/routes';
 import { SONG_ROUTES } from '../screens/song/routes';
 import { SYNC_ROUTES } from '../screens/sync/routes';
 import { TabNavigator } from './TabNavigator';
@@ -35,7 +35,7 @@ const ROUTES_BY_ACCOUNT_STATUS = {
     { name: 'ResetPassword', component: ResetPasswordScreen },
   ],
   checkingMembership: [{ name: 'MembershipCheck', component: MembershipCheckScreen }],
-  noBand: [{ name: 'BandSetup', component: BandSetupScreen }],
+  noBand: [{ name: 'BandSetup', component: BandSetupScreen }, DELETE_ACCOUNT_ROUTE],
   ready: [
     { name: 'Tabs', component: TabNavigator },
     ...LIBRARY_ROUTES,

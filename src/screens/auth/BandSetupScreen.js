@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { bandNameSchema, inviteCodeSchema } from '../../../functions/shared/bandSchema';
 import { INVITE_CODE_LENGTH, MAX_BAND_NAME_LENGTH } from '../../../functions/shared/limits';
 import { ROLES } from '../../../functions/shared/roles';
-import { Button } from '../../components/Button';
 import { Label } from '../../components/Label';
 import { RolePicker } from '../../components/RolePicker';
 import { Screen } from '../../components/Screen';
@@ -12,8 +11,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { FONTS } from '../../constants/theme';
 import { useAccountStore } from '../../contexts/StoresContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useForm } from '../../hooks/useForm';
+import { AccountLinks } from '../settings/account/AccountLinks';
 import { AccountNotice } from './AccountNotice';
 import { AuthForm } from './AuthForm';
 import { BrandHeader } from './BrandHeader';
@@ -28,7 +27,6 @@ export function BandSetupScreen() {
   const { t } = useTranslation();
   const createBand = useAccountStore((state) => state.createBand);
   const joinBand = useAccountStore((state) => state.joinBand);
-  const [signOut] = useAsyncAction(useAccountStore((state) => state.signOut));
   const form = useForm({
     initialValues: { mode: 'create', name: '', inviteCode: '', instrument: 'guitar' },
     schema: bandSetupSchema,
@@ -46,14 +44,7 @@ export function BandSetupScreen() {
         isCentered
         form={form}
         submitLabel={isCreating ? t('auth.bandSetup.create') : t('auth.bandSetup.join')}
-        footer={
-          <Button
-            variant="link"
-            size="small"
-            label={t('common.signOut')}
-            onPress={() => signOut()}
-          />
-        }
+        footer={<AccountLinks />}
       >
         <BrandHeader title={t('auth.bandSetup.title')} message={t('auth.bandSetup.message')} />
         <AccountNotice />

@@ -3,9 +3,10 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { useAccountStore, useConnectionStore } from '../../contexts/StoresContext';
+import { useConnectionStore } from '../../contexts/StoresContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSignOut } from '../settings/account/accountActions';
 
 /** Shown after sign-in until the server says which band the user is in. */
 export function MembershipCheckScreen() {
@@ -15,7 +16,7 @@ export function MembershipCheckScreen() {
   const [checkConnection, isChecking] = useAsyncAction(
     useConnectionStore((state) => state.checkConnection),
   );
-  const [signOut] = useAsyncAction(useAccountStore((state) => state.signOut));
+  const [signOut] = useSignOut();
 
   return (
     <Screen>
