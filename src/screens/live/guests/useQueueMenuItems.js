@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useLiveStore } from '../../../contexts/StoresContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useOverlays } from '../../../hooks/useOverlays';
+
+const ICONS_BY_PLACEMENT = { next: 'play-skip-forward-outline', endOfSet: 'list-outline' };
+
+/** Returns the menu items that put `song` into the live setlist, or none if `song` is null. */
+export function useQueueMenuItems(song) {
+  const { t } = useTranslation();
+  const { showToast } = useOverlays();
+  const queueSong = useLiveStore((state) => state.queueSong);
+  const [queueAtPlacement] = useAsyncAction(async (placement) => {
+    await queueSong(song.id, placement);
+    showToast({ message: t(`guests.queued.${placement}`, { title: song.title }) });
+  });
+
+  if (!song) return [];
+  return Object.entries(ICONS_BY_PLACEMENT).map(([placement, icon]) => ({
+    icon,
+    label: t(`guests.queue.${placement}`),
+    onPress: () => queueAtPlacement(placement),
+  }));
+}
