@@ -47,7 +47,7 @@ const SETLISTS = [
       { kind: 'break', breakMin: 30 },
       { kind: 'set', title: 'Dancing' },
       { songTitle: 'Kitchen Waltz', note: 'First dance: wait for the couple' },
-      { songTitle: 'Kites at Noon', hasSegue: true },
+      { songTitle: 'Amber Avenue', hasSegue: true },
       { songTitle: 'Şehir Uyanmadan' },
       { songTitle: 'Dokuz Basamak' },
       { songTitle: 'Two Left Shoes' },

@@ -40,8 +40,15 @@ export function convertChart(chartText, { isCapoApplied = true, fallbackTitle = 
     throw new ConversionError('empty', 'chartText has no title, lyrics or chords');
   }
   const { displayCapo = 0, ...statedFields } = metadata;
-  const capo = isCapoApplied ? (statedFields.capo ?? 0) : 0;
-  const { key, shapesKey, sections } = convertToSoundingPitch(writtenSections, metadata.key, capo);
+  const statedCapo = statedFields.capo ?? 0;
+  const { shapesKey, ...sounding } = convertToSoundingPitch(
+    writtenSections,
+    metadata.key,
+    statedCapo,
+  );
+  const { key, sections, capo } = isCapoApplied
+    ? { ...sounding, capo: statedCapo }
+    : { key: shapesKey, sections: writtenSections, capo: 0 };
   const song = validateSong({
     ...DEFAULT_FIELDS,
     title: fallbackTitle.trim().slice(0, MAX_TITLE_LENGTH) || DEFAULT_TITLE,

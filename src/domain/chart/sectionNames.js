@@ -7,7 +7,10 @@ const ALIASES_BY_NAME = {
   verse: ['verse', 'kita', 'dortluk'],
   chorus: ['chorus', 'refrain', 'nakarat', 'nak'],
   bridge: ['bridge', 'middle 8', 'middle eight', 'kopru'],
-  solo: ['solo', 'guitar solo', 'piano solo', 'bass solo', 'drum solo', 'sax solo', 'gitar solo'],
+  solo: ['solo', 'guitar solo', 'gitar solo'],
+  pianosolo: ['piano solo', 'keyboard solo', 'klavye solo'],
+  basssolo: ['bass solo', 'bas solo'],
+  drumsolo: ['drum solo', 'davul solo'],
   instrumental: ['instrumental', 'enstrumantal'],
   outro: ['outro', 'ending', 'coda', 'final', 'cikis', 'bitis', 'kapanis'],
   prechorus: ['pre chorus', 'on nakarat', 'nakarat oncesi'],
@@ -43,7 +46,7 @@ const NAME_PATTERN = new RegExp(
 );
 
 function getSectionType(name) {
-  if (name === 'instrumental') {
+  if (name === 'instrumental' || name.endsWith('solo')) {
     return 'solo';
   }
   return SECTION_TYPES.includes(name) ? name : 'other';

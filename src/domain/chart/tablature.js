@@ -1,17 +1,22 @@
-const STRING_START_PATTERN = /^ *(?:[A-Ga-gH1-7][#b]? {0,2}(?:[|:[]|-[-\d])|\||-)/;
+/** A string's name, then frets, dashes and technique marks, then the first character of a remark. */
+const STAFF_PATTERN =
+  /^ *([A-Ga-gH][#b]?(?= {0,2}[-|:[]| \d{1,2}-)|[1-7](?=\|)|(?=[-|]))([-–—\d|:[\]hpbrstvxXo/\\~*^().<>= ]*)(.?)/;
 const MIN_DASH_COUNT = 3;
 
 /** Returns whether `text` is one string of a tablature, such as "e|--3--2h4--|". */
 export function isTablatureText(text) {
-  const stringStart = STRING_START_PATTERN.exec(text)?.[0];
-  if (!stringStart) {
+  const match = STAFF_PATTERN.exec(text);
+  if (!match) {
     return false;
   }
-  // A remark such as "x2" or "let ring" can follow the staff after a space.
-  const [staff] = text.slice(stringStart.length).trimStart().split(' ', 1);
-  const isHorizontalRule = stringStart.trim() === '-' && !/[\d|]/.test(staff);
-  const hasWordOrChord = /[A-G]|[a-wyz]{4}/.test(staff);
-  return !isHorizontalRule && !hasWordOrChord && staff.split(/[-–—]/).length > MIN_DASH_COUNT;
+  const [, stringName, staff, remarkStart] = match;
+  if (staff.split(/[-–—]/).length <= MIN_DASH_COUNT) {
+    return false;
+  }
+  // With no fret, tell a silent string from a rule, from "A----men" and from the chords "E--- A---".
+  const hasBarOrName = staff.includes('|') || (stringName !== '' && remarkStart === '');
+  const isSilentString = hasBarOrName && /[-–—]{3}/.test(staff) && !/[A-G]/.test(remarkStart);
+  return /[-–—|] ?\d/.test(staff) || isSilentString;
 }
 
 /** Returns whether the chart line `{ text, chordOnly, chords }` is one string of a tablature. */

@@ -16,6 +16,8 @@ const MODIFIER = [
 const GROUP = `\\((?:${MODIFIER}|${DEGREE})(?:,?(?:${MODIFIER}|${DEGREE}))*\\)`;
 const SUFFIX = `(?:${MAJOR}|${QUALITY})?(?:7M|${EXTENSION})?(?:${MODIFIER}|${GROUP})*`;
 const CHORD_PATTERN = new RegExp(`^(${NOTE})(${SUFFIX})(?:/(${NOTE}))?(\\*{0,3})$`);
+/** The source of a pattern for a chord with no parentheses around it. */
+export const CHORD_SOURCE = `${NOTE}${SUFFIX}(?:/${NOTE})?`;
 const NO_CHORD_PATTERN = /^\(?(?:N\.C\.?|N\/?C|n\.c\.)\)?$/;
 
 /**

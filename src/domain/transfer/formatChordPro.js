@@ -46,6 +46,9 @@ function isSameValue(first, second) {
 }
 
 function isLineReadBack(sourceText, { text, chordOnly, chords }) {
+  if (sourceText.includes('{')) {
+    return false;
+  }
   const token = classifyLine(sourceText);
   if (token.kind === 'text') {
     return token.text === text && !chordOnly && !text.includes('[');

@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import { ConversionError } from '../chart/ConversionError';
 
 /** Control characters, or the start of an RTF, PDF, HTML or XML document. */
@@ -34,18 +33,13 @@ export function readChartTexts(bytes) {
   return chartTexts.length > 0 ? chartTexts : [''];
 }
 
-/** macOS writes UTF-8 names into a zip without marking them, so fflate reads them as Latin-1. */
-function repairEncoding(name) {
-  return GARBLED_PATTERN.test(name) ? new TextDecoder().decode(strToU8(name, true)) : name;
-}
-
 /**
  * Returns the `fileName` in `path` and the `title` that it suggests, which is null if it is garbled.
  *
  * @example parseFilePath('Songs/River_Road.cho') // { fileName: 'River_Road.cho', title: 'River Road' }
  */
 export function parseFilePath(path) {
-  const fileName = repairEncoding(path.split(/[/\\]/).at(-1)).normalize('NFC');
+  const fileName = path.split(/[/\\]/).at(-1).normalize('NFC');
   const title = fileName.replace(/\.[^.]*$/, '').replaceAll('_', ' ');
   return { fileName, title: GARBLED_PATTERN.test(title) ? null : title };
 }

@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { ConversionError } from '../chart/ConversionError';
 
 export const MAX_IMPORT_FILE_COUNT = 5_000;
@@ -23,6 +23,11 @@ function isZip({ name }) {
   return /\.zip$/i.test(name);
 }
 
+/** macOS writes UTF-8 names without marking them, which fflate would read as Latin-1. */
+function readZip(bytes, filter) {
+  return unzipSync(bytes, { filter, filenameDecoder: (nameBytes) => strFromU8(nameBytes) });
+}
+
 /** Returns the `{ name, size }` of each file in a zip without inflating it, or null if damaged. */
 function listZipEntries(bytes) {
   const entries = [];
@@ -32,7 +37,7 @@ function listZipEntries(bytes) {
     return false;
   };
   try {
-    unzipSync(bytes, { filter: recordEntry });
+    readZip(bytes, recordEntry);
   } catch (error) {
     if (error instanceof ConversionError) {
       throw error;
@@ -53,7 +58,7 @@ function inflateCharts(bytes) {
   };
   while (damagedNames.length <= MAX_DAMAGED_ENTRY_COUNT) {
     try {
-      return unzipSync(bytes, { filter: selectEntry });
+      return readZip(bytes, selectEntry);
     } catch {
       damagedNames.push(currentName);
     }

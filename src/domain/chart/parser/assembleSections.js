@@ -1,14 +1,18 @@
 import { mergeChordLine } from './chordLine';
 
+const NOTE_SEPARATOR = '; ';
 const STANZA_HEADER = { type: 'verse', label: '', repeat: 1 };
 
 function appendNote(target, note) {
-  target.note = target.note ? `${target.note}; ${note}` : note;
+  if (note) {
+    target.note = target.note ? target.note + NOTE_SEPARATOR + note : note;
+  }
 }
 
 function movePendingNotes(state, target) {
-  state.pendingNotes.forEach((note) => appendNote(target, note));
-  state.pendingNotes.length = 0;
+  if (state.pendingNotes.length > 0) {
+    appendNote(target, state.pendingNotes.splice(0).join(NOTE_SEPARATOR));
+  }
 }
 
 function startSection(state, { type, label, repeat, note, line }) {
@@ -16,9 +20,7 @@ function startSection(state, { type, label, repeat, note, line }) {
   state.section = { id, type, label, repeat, lines: line ? [line] : [] };
   state.sections.push(state.section);
   movePendingNotes(state, state.section);
-  if (note) {
-    appendNote(state.section, note);
-  }
+  appendNote(state.section, note);
 }
 
 /** Comments that no line followed belong to the section's last line. */
@@ -44,11 +46,12 @@ function addText(state, { text }, previousToken) {
     addLine(state, { text, chordOnly: false, chords: [] });
     return;
   }
-  const chordLine = state.section.lines.pop();
-  if (chordLine.note) {
-    state.pendingNotes.push(chordLine.note);
-  }
-  addLine(state, mergeChordLine(chordLine, text));
+  const { line: chordLine, cueText } = previousToken;
+  const line = mergeChordLine(chordLine, text);
+  appendNote(line, chordLine.note);
+  appendNote(line, cueText);
+  state.section.lines.pop();
+  state.section.lines.push(line);
 }
 
 function addComment(state, { text, isLineNote, isAboutPreviousLine }) {

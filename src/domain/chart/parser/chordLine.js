@@ -20,6 +20,9 @@ export function isWord(token) {
 
 /** Returns the longest chord at `startIndex` of `token` that ends at a separator, or null. */
 function findChordAt(token, startIndex) {
+  if (!/^\(?[A-GN]/.test(token.slice(startIndex, startIndex + 2))) {
+    return null;
+  }
   const maxEndIndex = Math.min(token.length, startIndex + MAX_CHORD_LENGTH);
   for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
     const isAtBoundary = endIndex === token.length || SEPARATOR_PATTERN.test(token[endIndex]);
@@ -47,11 +50,38 @@ function splitJoinedChords(token, tokenOffset) {
   return chords;
 }
 
-function findChordsInToken(token, offset) {
-  if (isChordToken(token)) {
-    return [{ offset, chord: token }];
+/** Blanks out each remark in parentheses, such as "(let ring)", so that its words do not count. */
+function hideRemarks(text) {
+  if (!text.includes(' (')) {
+    return text;
   }
-  return SEPARATOR_PATTERN.test(token) ? splitJoinedChords(token, offset) : [];
+  return text.replace(/ \(([^()]*)\)/g, (remark, content) =>
+    content.split(/[-, |]/).some(isChordToken) ? remark : ' '.repeat(remark.length),
+  );
+}
+
+function addToken(tally, token, offset) {
+  if (isChordToken(token)) {
+    tally.chords.push({ offset, chord: token });
+    return;
+  }
+  const joinedChords = SEPARATOR_PATTERN.test(token) ? splitJoinedChords(token, offset) : [];
+  if (joinedChords.length > 0) {
+    joinedChords.forEach((chord) => tally.chords.push(chord));
+  } else if (isMisspelledChord(token)) {
+    tally.chords.push({ offset, chord: token });
+    tally.misspelledCount += 1;
+  } else if (isWord(token)) {
+    tally.wordCount += 1;
+  }
+}
+
+function countTokens(text) {
+  const tally = { chords: [], misspelledCount: 0, wordCount: 0 };
+  for (const match of text.matchAll(/[^ |]+/g)) {
+    addToken(tally, match[0], match.index);
+  }
+  return tally;
 }
 
 function replaceChordsWithSpaces(sourceText, chords) {
@@ -62,52 +92,48 @@ function replaceChordsWithSpaces(sourceText, chords) {
   return text + sourceText.slice(text.length);
 }
 
+/** Returns the chords of `sourceText` if they are at least 60% of its tokens, or else null. */
+function findLineChords(sourceText) {
+  if (!CHORD_START_PATTERN.test(sourceText)) {
+    return null;
+  }
+  const { chords, misspelledCount, wordCount } = countTokens(hideRemarks(sourceText));
+  const chordPercent = (100 * chords.length) / (chords.length + wordCount);
+  return chords.length > misspelledCount && chordPercent >= MIN_CHORD_TOKEN_PERCENT ? chords : null;
+}
+
 /**
- * Returns `sourceText` as a chord-only line if at least 60% of its tokens are chords, or else null.
+ * Returns `sourceText` as a chord-only line, or null if it is not a chord line.
  *
  * @example parseChordLine('| Am | x2')
  * // { text: '|    | x2', chordOnly: true, chords: [{ offset: 2, chord: 'Am' }] }
  */
 export function parseChordLine(sourceText) {
-  if (!CHORD_START_PATTERN.test(sourceText)) {
-    return null;
-  }
-  const chords = [];
-  let misspelledCount = 0;
-  let wordCount = 0;
-  const tokenPattern = /[^ |]+/g;
-  for (let match = tokenPattern.exec(sourceText); match; match = tokenPattern.exec(sourceText)) {
-    const token = match[0];
-    const tokenChords = findChordsInToken(token, match.index);
-    if (tokenChords.length > 0) {
-      tokenChords.forEach((chord) => chords.push(chord));
-    } else if (isMisspelledChord(token)) {
-      chords.push({ offset: match.index, chord: token });
-      misspelledCount += 1;
-    } else if (isWord(token)) {
-      wordCount += 1;
-    }
-  }
-  const chordPercent = (100 * chords.length) / (chords.length + wordCount);
-  if (chords.length === misspelledCount || chordPercent < MIN_CHORD_TOKEN_PERCENT) {
-    return null;
-  }
-  return { text: replaceChordsWithSpaces(sourceText, chords), chordOnly: true, chords };
+  const chords = findLineChords(sourceText);
+  return chords && { text: replaceChordsWithSpaces(sourceText, chords), chordOnly: true, chords };
 }
 
 /** An offset inside a surrogate pair would cut an emoji in two. */
-function alignToCodePoint(text, offset) {
-  return text.codePointAt(offset - 1) > 0xffff ? offset - 1 : offset;
-}
-
-/** Returns the lyric line that `chordLine` stands over. Its other words become the line's note. */
-export function mergeChordLine(chordLine, lyricText) {
-  const chords = chordLine.chords.map(({ offset, chord }) => ({
-    offset: alignToCodePoint(lyricText, offset),
+function alignToCodePoints(chords, text) {
+  if (!/[\ud800-\udbff]/.test(text)) {
+    return chords;
+  }
+  return chords.map(({ offset, chord }) => ({
+    offset: text.codePointAt(offset - 1) > 0xffff ? offset - 1 : offset,
     chord,
   }));
-  const line = { text: lyricText.padEnd(chords.at(-1).offset), chordOnly: false, chords };
-  const remainingText = chordLine.text.trim();
-  const cues = remainingText.split(' ').filter((token) => /[^-–—|/.,()]/.test(token));
-  return cues.length > 0 ? { ...line, note: cues.join(' ') } : line;
+}
+
+/** Returns what a chord-only line says besides chords, bar lines and dashes, such as "let ring". */
+export function getCueText(chordLine) {
+  return chordLine.text
+    .split(' ')
+    .filter((token) => /[^-–—|/.,()]/.test(token))
+    .join(' ');
+}
+
+/** Returns the lyric line that `chordLine` stands over, padded up to its last chord. */
+export function mergeChordLine(chordLine, lyricText) {
+  const chords = alignToCodePoints(chordLine.chords, lyricText);
+  return { text: lyricText.padEnd(chords.at(-1).offset), chordOnly: false, chords };
 }

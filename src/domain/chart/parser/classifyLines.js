@@ -1,9 +1,10 @@
 import { isTablatureText } from '../tablature';
-import { parseChordLine } from './chordLine';
+import { getCueText, parseChordLine } from './chordLine';
 import { parseDirective } from './directives';
 import { parseHeader } from './headers';
 import { parseEscapedLine, parseInlineLine } from './inlineLine';
 import { parseMetadataLine } from './metadataLine';
+import { classifyPlainLine } from './plainLines';
 import { isRepeatMark } from './repeatMarks';
 
 const HORIZONTAL_RULE_PATTERN = /^[-=_*~#–—]{3,}$/;
@@ -24,21 +25,14 @@ function classifyContent(text) {
     return { kind: 'line', line: inlineLine };
   }
   const chordLine = parseChordLine(text);
-  return chordLine ? { kind: 'chords', line: chordLine } : { kind: 'text', text };
+  return chordLine
+    ? { kind: 'chords', line: chordLine, cueText: getCueText(chordLine) }
+    : { kind: 'text', text };
 }
 
-/**
- * Returns the token for one line. `context` is that of `parseHeader`. A token's `kind` is one of:
- * - "text" (`text`) and "chords" (`line`), which pair up as chords over lyrics;
- * - "line" (`line`), which is complete: inline chords or tablature;
- * - "header", "environmentStart" and "reference" (`header`), and "environmentEnd";
- * - "metadata" (`fields`, `note`, `text`) and "comment" (`text`, `isLineNote`);
- * - "hint" (`lineKind`), "blank" and "ignored".
- */
-export function classifyLine(sourceText, context) {
-  const text = sourceText.trimEnd();
+function classifyMarkedLine(text, context) {
   const trimmedText = text.trimStart();
-  if (trimmedText === '' || HORIZONTAL_RULE_PATTERN.test(trimmedText)) {
+  if (HORIZONTAL_RULE_PATTERN.test(trimmedText)) {
     return { kind: 'blank' };
   }
   const directive = parseDirective(trimmedText);
@@ -64,6 +58,22 @@ export function classifyLine(sourceText, context) {
     return { kind: 'comment', text: trimmedText, isAboutPreviousLine: true };
   }
   return classifyContent(text);
+}
+
+/**
+ * Returns the token for one line. `context` is that of `parseHeader`. A token's `kind` is one of:
+ * - "text" (`text`) and "chords" (`line`, `cueText`), which pair up as chords over lyrics;
+ * - "line" (`line`), which is complete: inline chords or tablature;
+ * - "header", "environmentStart" and "reference" (`header`), and "environmentEnd";
+ * - "metadata" (`fields`, `note`, `text`) and "comment" (`text`, `isLineNote`);
+ * - "hint" (`lineKind`), "blank" and "ignored".
+ */
+export function classifyLine(sourceText, context) {
+  const text = sourceText.trimEnd();
+  if (text === '') {
+    return { kind: 'blank' };
+  }
+  return classifyPlainLine(text) ?? classifyMarkedLine(text, context);
 }
 
 /** Returns the tokens of `sourceLines`, without those of kind "hint" and "ignored". */

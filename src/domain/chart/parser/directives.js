@@ -10,10 +10,14 @@ import { parseMetadataLine } from './metadataLine';
 const DIRECTIVE_PATTERN = /^\{ *([^\s:{}]+)(?: *:| |(?=\}$))(.*)\}$/;
 const LABEL_ATTRIBUTE_PATTERN = /^label=(["'])(.*?)\1(?: repeat="([1-9])")?$/;
 /** Directives that only affect how another app prints the song. */
-const FORMATTING_PATTERN =
-  /^(?:[a-z]+(?:font|size|colou?r)|new_(?:physical_)?page|npp?|new_song|ns|col(?:umns|umn_break|b)?|pagetype|titles|diagrams|(?:no_)?grid|n?g|x_.*)$/;
+const PRINT_SETTING_PATTERN =
+  /^(?:[a-z]+(?:font|size|colou?r)|col(?:umns)?|pagetype|titles|diagrams)$/;
+const PRINT_COMMAND_PATTERN =
+  /^(?:new_(?:physical_)?page|npp?|new_song|ns|column_break|colb|(?:no_)?grid|n?g)$/;
 /** Environments that can stand inside a section. Their lines are recognised by their content. */
 const NESTED_ENVIRONMENTS = ['tab', 'grid'];
+
+const HINTED_LINE_KINDS = ['lyrics', 'chords', 'note'];
 
 const FULL_NAMES = new Map([
   ['c', 'comment'],
@@ -84,7 +88,7 @@ function parseFieldDirective(name, value) {
   ]).get(name) ?? [getFieldByName(name)];
   const result = field && parseFieldValue(valueField, value);
   const fields = result ? { [field]: result.value } : {};
-  const note = (result && !result.hasRemark) || value === '' ? null : text;
+  const note = (result && !result.hasRemark) || (field && value === '') ? null : text;
   return { kind: 'metadata', fields, note, text, isDirective: true };
 }
 
@@ -107,14 +111,14 @@ export function parseDirective(trimmedText) {
   if (name === 'chorus' && !/^\d+$/.test(value)) {
     return { kind: 'reference', header: parseEnvironmentHeader(name, value) };
   }
-  if (name === 'x_next_line') {
+  if (name === 'x_next_line' && HINTED_LINE_KINDS.includes(value)) {
     return { kind: 'hint', lineKind: value };
   }
   if (name === 'meta') {
     const [fieldName] = value.split(' ', 1);
     return parseFieldDirective(fieldName, value.slice(fieldName.length).trim());
   }
-  if (name !== 'x_capo' && FORMATTING_PATTERN.test(name)) {
+  if (PRINT_SETTING_PATTERN.test(name) || (value === '' && PRINT_COMMAND_PATTERN.test(name))) {
     return { kind: 'ignored' };
   }
   const isField =

@@ -32,11 +32,12 @@ export function extractMetadata(tokens) {
       ([field, value]) => field in fields && fields[field] !== value,
     );
     const isInsideSong = index > firstContentIndex && index < lastContentIndex;
+    const isCue = !token.isDirective && Object.keys(token.fields).length === 0;
     const { key, title, artist } = token.fields;
     if (isInsideSong && (title || artist) && !token.isDirective) {
       // "Band: hey, hey" says who sings the line.
       bodyTokens.push({ kind: 'text', text: token.text });
-    } else if (isInsideSong && (isRestated || key)) {
+    } else if (isInsideSong && (isRestated || key || isCue)) {
       bodyTokens.push({ kind: 'comment', text: token.text });
     } else {
       fields = { ...token.fields, ...fields };

@@ -14,6 +14,7 @@ const FIELD_BY_NAME = new Map(
 );
 
 const LETTER_BY_SOLFEGE = { do: 'C', re: 'D', mi: 'E', fa: 'F', sol: 'G', la: 'A', si: 'B' };
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
 const ROMAN_NUMERALS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi'];
 
 function convertKey([, note, sharp, flat, minor]) {
@@ -21,7 +22,10 @@ function convertKey([, note, sharp, flat, minor]) {
   return `${letter}${sharp ? '#' : ''}${flat ? 'b' : ''}${minor ? 'm' : ''}`;
 }
 
-function convertCapo([, digits, romanNumeral = '']) {
+function convertCapo([, digits, ordinal, romanNumeral = '']) {
+  if (ordinal) {
+    return ORDINALS.indexOf(ordinal) + 1;
+  }
   return digits ? Number(digits) : ROMAN_NUMERALS.indexOf(romanNumeral);
 }
 
@@ -36,7 +40,11 @@ const VALUE_READERS = {
     convertKey,
   ],
   capo: [
-    /^(?:(?:on|at) )?(?:the )?(?:fret )?(?:(\d+)(?:st|nd|rd|th|\.)?|([ivx]+)|none|no capo|no|yok)(?: ?(?:fret|perde(?:de|ye)?))?/,
+    new RegExp(
+      '^(?:(?:on|at) )?(?:the )?(?:fret )?' +
+        `(?:(\\d+)(?:st|nd|rd|th|\\.)?|(${ORDINALS.join('|')})|([ivx]+)|none|no capo|no|yok)` +
+        '(?: ?(?:fret|perde(?:de|ye)?))?',
+    ),
     convertCapo,
   ],
   bpm: [

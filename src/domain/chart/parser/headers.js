@@ -7,7 +7,7 @@ import { isRepeatMark, splitRepeatMark } from './repeatMarks';
 const MAX_HEADER_LINE_LENGTH = 200;
 const BRACKETED_PATTERN = /^\[([^[\]]+)\]:?(.*)$/;
 const DECORATED_PATTERN = /^[-=*#_~<(][-=*#_~< ]*([^-=*#_~< ].*)$/;
-const REMARK_START_PATTERN = / ?[([]| [-–—] | (?=[x×] ?\d|\d+[x×])/i;
+const REMARK_PATTERN = /[([][^([]*[)\]]$| [-–—](?: \S+){1,3}$| (?:[x×] ?\d+|\d+[x×])$/i;
 /** Up to three words and a number, which rules out most lyrics before the costlier name lookup. */
 const SHORT_NAME_PATTERN = /^\S+(?: +\S+){0,2}(?: \d+)?$/;
 /** Section names that are also everyday words, so that alone they may be a line of lyrics. */
@@ -36,8 +36,7 @@ function isSectionName(text) {
 
 /** Returns whether `text` is a section name followed at most by a repeat mark or a remark. */
 function isKnownLabel(text) {
-  const [name] = splitRepeatMark(text).text.split(REMARK_START_PATTERN, 1);
-  return isSectionName(name.trimEnd());
+  return isSectionName(splitRepeatMark(text).text.replace(REMARK_PATTERN, '').trimEnd());
 }
 
 function splitBracketedHeader(text) {

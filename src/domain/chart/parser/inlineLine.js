@@ -7,16 +7,14 @@ const ESCAPE_OR_CHORD_PATTERN = /\\(.)|\[((?:\\.|[^\\[\]])+)\]|[^\\[]+|./g;
 /** Returns the content of a bracket as a chord-only line, or null if it holds no chords. */
 function parseBracketContent(content, followingText) {
   const chord = content.trim();
-  const chordRun = isChordToken(chord) ? null : parseChordLine(content);
-  if (chordRun) {
-    return chordRun;
+  const singleChord = { text: ' '.repeat(chord.length), chords: [{ offset: 0, chord }] };
+  if (isChordToken(chord)) {
+    return singleChord;
   }
   // Whatever is attached to a syllable stands for a chord, as in "[Sol]Gel".
-  const isChord =
-    isChordToken(chord) ||
-    isMisspelledChord(chord) ||
-    (chord.length <= MAX_CHORD_LENGTH && /^\S+$/.test(chord) && /^\p{L}/u.test(followingText));
-  return isChord ? { text: ' '.repeat(chord.length), chords: [{ offset: 0, chord }] } : null;
+  const isAttached =
+    chord.length <= MAX_CHORD_LENGTH && /^\S+$/.test(chord) && /^\p{L}/u.test(followingText);
+  return parseChordLine(content) ?? (isAttached || isMisspelledChord(chord) ? singleChord : null);
 }
 
 /** Splits a line into parts `{ text, chords, note? }`, each of them either lyrics or a bracket. */

@@ -1,21 +1,29 @@
-import { foldText } from '../../text/foldText';
+import { parseSectionName } from '../sectionNames';
+
+function isChorusHeader(token) {
+  return token.kind === 'header' && token.header.type === 'chorus' && !token.header.line;
+}
 
 /**
  * Returns `tokens` with each header that only calls for a repeat turned into a reference, so that
  * the stanza after it is not taken for its body. Such a header is a chorus header with a blank line
- * after it, in a chart that first wrote the chorus directly under the same header.
+ * after it, in a chart that first wrote the chorus directly under its header.
  */
 export function markReferences(tokens) {
-  const writtenLabels = new Set();
+  const isBeforeBlank = (index) => tokens[index + 1]?.kind === 'blank';
+  if (!tokens.some((token, index) => isChorusHeader(token) && isBeforeBlank(index))) {
+    return tokens;
+  }
+  const writtenNumbers = new Set();
   return tokens.map((token, index) => {
-    if (token.kind !== 'header' || token.header.type !== 'chorus' || token.header.line) {
+    if (!isChorusHeader(token)) {
       return token;
     }
-    const label = foldText(token.header.label).replace(/^repeat (?:the )?/, '');
-    if (tokens[index + 1]?.kind !== 'blank') {
-      writtenLabels.add(label);
+    const { number } = parseSectionName(token.header.label);
+    if (!isBeforeBlank(index)) {
+      writtenNumbers.add(number);
       return token;
     }
-    return writtenLabels.has(label) ? { ...token, kind: 'reference' } : token;
+    return writtenNumbers.has(number) ? { ...token, kind: 'reference' } : token;
   });
 }

@@ -1,9 +1,11 @@
+import { isChordToken } from '../../chords/parseChord';
 import { foldText } from '../../text/foldText';
 import { getFieldByName, parseFieldValue } from './fieldValues';
 
 const MAX_METADATA_LINE_LENGTH = 300;
 /** Every metadata line has one of these, and few other lines do. */
-const CANDIDATE_PATTERN = /[:=©]|[\dx]{2}|\d[-/. ]\d|\b(?:[ck]apo|key|tuning|by|akort)/i;
+const CANDIDATE_PATTERN =
+  /[:=©]|[\dx][ .-]?[\dx]|apo|key|tuning| by|^(?:[ed]b? ?ab? ?d|d[-d x]*u|\S+ [-–] )|ccli|\d\/\d/i;
 /** Parts "Key: G | Capo 2", and also "Key: GCapo: 2", as copied from a web page. */
 const STATEMENT_BOUNDARY_PATTERN =
   /[|;•·]|, | [-–/] (?=[ck]apo|key|tempo|time|\d+ ?bpm)|(?=(?:Key|Capo|Kapo|Tempo|Time|Ton|BPM) ?:)| {2}(?=[ck]apo|key|tempo|time)/i;
@@ -14,16 +16,28 @@ const VALUE_FIRST_PATTERN =
   /^(no|\d+(?:\.|st|nd|rd|th)?(?: ?(?:fret|perde(?:de|ye)?))?) ?([ck]apo|bpm)$/i;
 const QUALIFIED_KEY_PATTERN = /^(?:original|orig\.?|orijinal) (?:key|ton)/i;
 
-/** Matched against folded text: credits, tunings, strumming patterns, links and legends. */
+/** Matched against folded text: credits, tunings, strumming patterns and links. */
 const ANNOTATION_PATTERNS = [
   /^(?:album|author|book|chords(?: used)?|composer|copyright|difficulty|flow|genre|keywords|lyrics|music|notes?|rhythm|source|strum(?:ming)?(?: pattern)?|topic|words|year) ?:/,
   /^(?:akorlar|akort|beste|duzen|makam|muzik|not|ritim|ritm|soz(?: ?(?:[-/&]|ve) ?muzik)?|usul) ?:/,
   /^(?:(?:standard|drop [a-g]|open [a-g]) tuning|tuning ?[-:=]|tuning (?:standard|[a-g#]{6}))/,
   /^(?:(?:tabbed|transcribed|chords|words and music) by\b|ccli\b|©|https?:\/\/)/,
-  /^[a-g]\S{0,12}[ :=(-]{1,4}(?:[\dx]{6}|[\dx]{1,2}(?:[ .-][\dx]{1,2}){5})(?![\w-])/,
 ];
-const TUNING_PATTERN = /^(?:[ED] ?A ?D ?G ?B ?[Ee]|D ?A ?D ?G ?A ?d|Eb ?Ab ?Db ?Gb ?Bb ?[Ee]b)$/;
+const FINGERING_PATTERN =
+  /^([A-G][^ :=]*)[ :=(-]+(?:[\dxX]{6}|[\dxX]{1,2}(?:[ .-][\dxX]{1,2}){5})(?![\w-]| (?!or )[a-z])/;
+const TUNING_PATTERN = /^(?:[ED] ?A ?D ?G ?B ?[Ee]|DADGAD|Eb ?Ab ?Db ?Gb ?Bb ?[Ee]b)$/;
 const STRUMMING_PATTERN = /^D[-D xX]*U[-DU xX]*$/;
+
+/** Returns whether `text` lists the open strings of a guitar, such as "E A D G B E". */
+export function isTuning(text) {
+  return TUNING_PATTERN.test(text);
+}
+
+/** A tuning, a strumming pattern or a fingering would otherwise pass for a chord line. */
+function isGuitarLegend(text) {
+  const fingeredChord = FINGERING_PATTERN.exec(text)?.[1] ?? '';
+  return isChordToken(fingeredChord) || isTuning(text) || STRUMMING_PATTERN.test(text);
+}
 
 /** Returns the `{ field, valueText, isPunctuated }` that `statement` names, or null. */
 function splitStatement(statement) {
@@ -56,7 +70,8 @@ function parseStatement(statement) {
 
 function parseStatements(text) {
   const wholeStatement = parseStatement(text);
-  if (wholeStatement?.field === 'title' || wholeStatement?.field === 'artist') {
+  const isFreeText = wholeStatement?.field === 'title' || wholeStatement?.field === 'artist';
+  if (isFreeText || !STATEMENT_BOUNDARY_PATTERN.test(text)) {
     return [wholeStatement];
   }
   return text
@@ -73,17 +88,11 @@ function parseStatements(text) {
  * @example parseMetadataLine('Key: G | Capo 2nd fret') // { fields: { key: 'G', capo: 2 }, note: null }
  */
 export function parseMetadataLine(trimmedText) {
-  if (trimmedText.length > MAX_METADATA_LINE_LENGTH) {
-    return null;
-  }
-  if (TUNING_PATTERN.test(trimmedText) || STRUMMING_PATTERN.test(trimmedText)) {
-    return { fields: {}, note: trimmedText };
-  }
-  if (!CANDIDATE_PATTERN.test(trimmedText)) {
+  if (trimmedText.length > MAX_METADATA_LINE_LENGTH || !CANDIDATE_PATTERN.test(trimmedText)) {
     return null;
   }
   const text = trimmedText.replace(/^[([*]{1,3}([^[\]*]+)[)\]*]{1,3}$/, '$1').trim();
-  if (QUALIFIED_KEY_PATTERN.test(text)) {
+  if (isGuitarLegend(text) || QUALIFIED_KEY_PATTERN.test(text)) {
     return { fields: {}, note: trimmedText };
   }
   const statements = parseStatements(text);

@@ -57,7 +57,7 @@ function findLastProseIndex(tokens, headingTokens) {
  * and the artist, and other prose and comments are notes. Text that could be lyrics stays text.
  */
 export function convertPreamble(tokens) {
-  const hasStatedTitle = tokens.some((token) => token.fields?.title);
+  const hasStatedTitle = tokens.some((token) => token.kind === 'metadata' && token.fields.title);
   const headingTokens = hasStatedTitle ? [] : findHeadingTokens(tokens);
   const lastProseIndex = findLastProseIndex(tokens, headingTokens);
   const bodyIndex = tokens.findIndex(
@@ -66,8 +66,8 @@ export function convertPreamble(tokens) {
   );
 
   return tokens.map((token, index) => {
-    const isProse = token.kind === 'text' || token.kind === 'comment';
-    if (!isProse || (bodyIndex !== -1 && index >= bodyIndex)) {
+    const isInBody = bodyIndex !== -1 && index >= bodyIndex;
+    if (isInBody || (token.kind !== 'text' && token.kind !== 'comment')) {
       return token;
     }
     if (token === headingTokens[0]) {
