@@ -1,15 +1,20 @@
 import dayjs from 'dayjs';
+import { formatIsoDate } from '../../src/lib/formatting';
 
 /** The date mode of @react-native-community/datetimepicker, as a browser input. */
-export function BrowserDatePicker({ value, onValueChange, accessibilityLabel }) {
+export function BrowserDatePicker({ value, onValueChange, accessibilityLabel, themeVariant }) {
   function handleChange(event) {
-    if (event.target.value) onValueChange(event, dayjs(event.target.value).toDate());
+    if (event.target.validity.valid) onValueChange(event, dayjs(event.target.value).toDate());
   }
   return (
     <input
+      required
       type="date"
+      min="1900-01-01"
+      max="9999-12-31"
       aria-label={accessibilityLabel}
-      defaultValue={dayjs(value).format('YYYY-MM-DD')}
+      defaultValue={formatIsoDate(value)}
+      style={{ colorScheme: themeVariant }}
       onChange={handleChange}
     />
   );

@@ -1,5 +1,6 @@
 import 'dayjs/locale/tr';
 import dayjs from 'dayjs';
+import { ESTIMATED_SONG_DURATION_SEC } from '../domain/setlist/resolveSetlist';
 
 const DATE_FORMATS = {
   en: { withoutYear: 'ddd D MMM', withYear: 'ddd D MMM YYYY' },
@@ -16,6 +17,11 @@ export function formatCalendarDate(date, language, { isYearRequired = false } = 
   const day = dayjs(date).locale(language);
   const { withYear, withoutYear } = DATE_FORMATS[language];
   return day.format(isYearRequired || !day.isSame(dayjs(), 'year') ? withYear : withoutYear);
+}
+
+/** Returns the local calendar day of the Date `date` as YYYY-MM-DD, the form that is stored. */
+export function formatIsoDate(date) {
+  return dayjs(date).format('YYYY-MM-DD');
 }
 
 /** @example formatDateTime(timeMs, 'en') // 'Fri 15 Jan, 21:05' */
@@ -57,4 +63,16 @@ export function formatSongSummary(group, t) {
 /** Formats a break entry of `resolveSetlist` as "Break · 15 min". */
 export function formatBreak(entry, t) {
   return joinDetails([t('setlists.break'), entry.durationSec > 0 && formatDuration(entry, t)]);
+}
+
+/** Formats a setlist's date and venue. `dateOptions` are those of `formatCalendarDate`. */
+export function formatDateAndVenue({ date, venue }, language, dateOptions) {
+  return joinDetails([date && formatCalendarDate(date, language, dateOptions), venue]);
+}
+
+/** Explains the "~" in the lengths of a `resolveSetlist` result, or returns null if they have none. */
+export function formatEstimateNote({ songEntries }, t) {
+  const count = songEntries.filter((entry) => entry.isEstimated).length;
+  const duration = formatMinutes(ESTIMATED_SONG_DURATION_SEC / 60, t);
+  return count > 0 ? t('setlists.estimateNote', { count, duration }) : null;
 }

@@ -14,7 +14,7 @@ export function createSetItem({ id, kind, ...fields }) {
   return { id, kind, ...EMPTY_FIELDS, ...fields };
 }
 
-function getItemIndex(items, itemId) {
+export function getItemIndex(items, itemId) {
   const index = items.findIndex((item) => item.id === itemId);
   if (index === -1) throw new RangeError(`itemId ${itemId} is not in items`);
   return index;

@@ -19,9 +19,19 @@ const LETTER_REGION_CODES = [
   'VE',
 ];
 
+function getPaperSize(regionCode) {
+  return LETTER_REGION_CODES.includes(regionCode) ? LETTER_SIZE : A4_SIZE;
+}
+
+/** Returns the `{ width, height }` in points between the margins of a page in `regionCode`. */
+export function getPrintableSize(regionCode) {
+  const { width, height } = getPaperSize(regionCode);
+  return { width: width - 2 * MARGIN_PT, height: height - 2 * MARGIN_PT };
+}
+
 /** Wraps `bodyHtml` in a page of the paper size of `regionCode`, as `services.printer` takes it. */
 export function createPrintDocument({ title, bodyHtml, css, language, regionCode }) {
-  const { width, height } = LETTER_REGION_CODES.includes(regionCode) ? LETTER_SIZE : A4_SIZE;
+  const { width, height } = getPaperSize(regionCode);
   const html = `<!doctype html>
 <html lang="${language}">
 <head>

@@ -1,1 +1,7 @@
-export const SETLIST_ROUTES = [];
+import { SetlistEditScreen } from './edit/SetlistEditScreen';
+import { SetlistScreen } from './SetlistScreen';
+
+export const SETLIST_ROUTES = [
+  { name: 'Setlist', component: SetlistScreen },
+  { name: 'SetlistEdit', component: SetlistEditScreen },
+];

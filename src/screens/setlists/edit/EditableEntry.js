@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { shallow } from 'zustand/shallow';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { BreakRow } from '../../../components/setlist/BreakRow';
+import { SetHeading } from '../../../components/setlist/SetHeading';
+import { SetlistSongRow } from '../../../components/setlist/SetlistSongRow';
+import { Touchable } from '../../../components/Touchable';
+import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { OptionsButton } from '../OptionsButton';
+import { createEntryMenu, getEntryName } from './entryMenus';
+
+/** Every edit creates new entry objects, so they are compared by their fields. */
+function arePropsEqual(previous, next) {
+  return previous.actions === next.actions && shallow(previous.entry, next.entry);
+}
+
+/** A set heading, song or break with its edit controls. */
+export const EditableEntry = memo(function EditableEntry({ entry, actions }) {
+  const { t } = useTranslation();
+  const { openMenu } = useOverlays();
+  const name = getEntryName(entry, t);
+  const openEntryMenu = () => openMenu(createEntryMenu(entry, actions, t));
+  const optionsButton = <OptionsButton name={name} onPress={openEntryMenu} />;
+  const rowProps = { entry, leading: <DragHandle />, trailing: optionsButton };
+
+  if (entry.kind === 'song') return <SetlistSongRow {...rowProps} onPress={openEntryMenu} />;
+  if (entry.kind === 'break') return <BreakRow {...rowProps} />;
+
+  const addSongs = () => actions.addSongsToSet(entry);
+  return (
+    <View>
+      <SetHeading
+        set={entry}
+        trailing={
+          <>
+            <IconButton
+              variant="plain"
+              icon="add-circle-outline"
+              color="accent"
+              label={t('setlists.edit.addSongsTo', { name })}
+              onPress={addSongs}
+            />
+            {optionsButton}
+          </>
+        }
+      />
+      {entry.songEntries.length === 0 && (
+        <Touchable onPress={addSongs}>
+          <Card>
+            <AppText color="textTertiary" isCentered>
+              {t('setlists.edit.emptySet')}
+            </AppText>
+          </Card>
+        </Touchable>
+      )}
+    </View>
+  );
+}, arePropsEqual);
+
+/** Screen readers skip the handle, and use Move up and Move down in the entry's menu. */
+function DragHandle() {
+  const startDrag = useReorderableDrag();
+  const { haptics } = useServices();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      style={styles.handle}
+      onPressIn={() => {
+        haptics.playLightImpact();
+        startDrag();
+      }}
+    >
+      <Icon name="reorder-three" color="textTertiary" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: TOUCH_TARGET_SIZE,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

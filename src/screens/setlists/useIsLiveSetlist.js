@@ -1,0 +1,5 @@
+import { useLiveStore } from '../../contexts/StoresContext';
+
+export function useIsLiveSetlist(setlistId) {
+  return useLiveStore((state) => state.liveSession?.setlistId === setlistId);
+}
