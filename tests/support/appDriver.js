@@ -76,3 +76,17 @@ export async function getCenterPoint(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/** Taps `button` and answers its file picker with `contentsByName` (strings or bytes). */
+export async function pickFiles(button, contentsByName) {
+  const [fileChooser] = await Promise.all([
+    button.page().waitForEvent('filechooser'),
+    button.tap(),
+  ]);
+  const files = Object.entries(contentsByName).map(([name, content]) => ({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  }));
+  await fileChooser.setFiles(files);
+}

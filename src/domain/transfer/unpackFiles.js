@@ -19,6 +19,16 @@ export function checkFileCount(fileCount, maxCount = MAX_IMPORT_FILE_COUNT) {
   }
 }
 
+/** @throws {ConversionError} if `files`, each with a `size` in bytes, exceed the import limits. */
+export function checkImportSize(files) {
+  checkFileCount(files.length);
+  const byteCount = files.reduce((sum, { size }) => sum + size, 0);
+  if (byteCount > MAX_IMPORT_BYTES) {
+    const message = `files unpack to ${byteCount} bytes, which exceeds ${MAX_IMPORT_BYTES}`;
+    throw new ConversionError('importTooLarge', message);
+  }
+}
+
 function isZip({ name }) {
   return /\.zip$/i.test(name);
 }
@@ -91,13 +101,7 @@ export function unpackFiles(files) {
   const entryLists = files.map((file) =>
     isZip(file) ? listZipEntries(file.bytes) : [{ name: file.name, size: file.bytes.length }],
   );
-  const entries = entryLists.flatMap((entryList) => entryList ?? []);
-  checkFileCount(entries.length);
-  const byteCount = entries.reduce((sum, { size }) => sum + size, 0);
-  if (byteCount > MAX_IMPORT_BYTES) {
-    const message = `files unpack to ${byteCount} bytes, which exceeds ${MAX_IMPORT_BYTES}`;
-    throw new ConversionError('importTooLarge', message);
-  }
+  checkImportSize(entryLists.flatMap((entryList) => entryList ?? []));
   return files.flatMap((file, index) =>
     isZip(file) ? unpackZip(file, entryLists[index]) : [describeFile(file.name, file.bytes)],
   );

@@ -1,1 +1,3 @@
-export const LIBRARY_ROUTES = [];
+import { ImportScreen } from './import/ImportScreen';
+
+export const LIBRARY_ROUTES = [{ name: 'Import', component: ImportScreen }];
