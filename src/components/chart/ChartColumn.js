@@ -57,7 +57,7 @@ function createStyles({ role, lyric, chord, heading, note, tablature }, colors) 
     },
     dimmed: { color: colors.textTertiary },
     bassNote: { color: colors.chordText },
-    mark: { ...getFontStyle(lyric), color: colors.textSecondary },
+    mark: { ...getFontStyle({ ...lyric, font: 'regular' }), color: colors.textTertiary },
     heading: getFontStyle(heading),
     note: { ...getFontStyle(note), color: colors.accent },
     tablature: { ...getFontStyle(tablature), color: colors.textPrimary },

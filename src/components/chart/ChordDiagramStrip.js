@@ -77,8 +77,9 @@ function getKeyboardLabel(chord, keys, t) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.sm },
+  // The strip scrolls under the chart's side padding, to the edges of the screen.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   card: {
     alignItems: 'center',
     paddingTop: 6,

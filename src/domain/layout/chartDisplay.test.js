@@ -1,5 +1,5 @@
 import { buildLine, buildSection, buildSetItem, buildSong } from '../../../tests/support/builders';
-import { prepareSections, resolveChartDisplay } from './chartDisplay';
+import { hasUntransposedTablature, prepareSections, resolveChartDisplay } from './chartDisplay';
 
 const UP_TWO = { transpose: 2, transposeBaseKey: 'G' };
 
@@ -67,4 +67,12 @@ test.each([
   const sections = [buildSection({ lines: [buildLine('e|--3--2--|')] })];
   const [section] = prepareSections(sections, resolveDisplay({ role }), role);
   expect(section.lines).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['a transpose', UP_TWO, true],
+  ["the band's key", {}, false],
+])('under %s, hasUntransposedTablature(%j) is %s', (_, songPreferences, expected) => {
+  const sections = [buildSection({ lines: [buildLine('e|--3--2--|')] })];
+  expect(hasUntransposedTablature(sections, resolveDisplay({ songPreferences }))).toBe(expected);
 });

@@ -75,7 +75,8 @@ test('drums read the heading, first words and notes, without chords', () => {
 });
 
 test.each([
-  ['a section that fits a page is not split', [1, 6], [2, 7]],
+  ['a section that fits a page is not split', [2, 6], [3, 7]],
+  ['a section is split if it would leave a page nearly empty', [1, 6], [7, 2]],
   ['a section longer than a page starts under a short one', [1, 9], [7, 5]],
 ])('%s', (_, lineCounts, expectedRowCounts) => {
   const pages = paginateChart({ rows: layoutVerses(lineCounts), height: 300 });

@@ -2,6 +2,8 @@ import { BREAK_COSTS, getColumnHeight } from './rows';
 
 /** A column this full may end before a section or line that no column can hold whole. */
 const MIN_COLUMN_FILL = 0.5;
+/** An emptier column, such as one with only an intro, takes the start of the next section too. */
+const MIN_FILL_TO_KEEP_SECTION_WHOLE = 1 / 3;
 
 /** Balancing splits a section only if a column would otherwise exceed this share of the chart. */
 const MAX_BALANCED_SHARE = 0.72;
@@ -34,7 +36,9 @@ function findColumnEnd(rows, startIndex, height) {
     const nextOverflowIndex = findOverflowIndex(rows, breakIndex, height);
     const avoidsSplit = findLastBreak(rows, breakIndex, nextOverflowIndex, maxCost) !== null;
     const fill = getColumnHeight(rows.slice(startIndex, breakIndex)) / height;
-    if (avoidsSplit || fill >= MIN_COLUMN_FILL) return breakIndex;
+    const minFillToAvoidSplit =
+      maxCost === BREAK_COSTS.section ? MIN_FILL_TO_KEEP_SECTION_WHOLE : 0;
+    if (fill >= (avoidsSplit ? minFillToAvoidSplit : MIN_COLUMN_FILL)) return breakIndex;
   }
   return findLastBreak(rows, startIndex, overflowIndex, BREAK_COSTS.relatedRow) ?? overflowIndex;
 }

@@ -111,7 +111,7 @@ function ScaleStepper() {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', height: 60, paddingRight: SPACING.xs },
+  footer: { flexDirection: 'row', alignItems: 'center', height: 64, paddingRight: SPACING.xs },
   // The number overlaps the buttons' padding, which leaves a 360 pt screen room for the next song.
   pageNumber: { marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
   center: { flex: 1, maxWidth: 320, marginLeft: 'auto' },
