@@ -1,5 +1,6 @@
 import { MAX_SETLIST_ITEM_COUNT } from '../../functions/shared/limits';
 import { queueSongItem } from '../domain/live/queueSongItem';
+import { createSetItem } from '../domain/setlist/editItems';
 import { createReasonError } from '../lib/firebase/errors';
 import { parseContent, parseServerDocument } from '../lib/sync/documents';
 import { applyMutation } from '../lib/sync/mutations';
@@ -62,7 +63,7 @@ export function createLiveSetlistEdits(context, { api, userId, writeSession }) {
     editLiveItems,
 
     queueSong(songId, placement) {
-      const newItem = { id: createId(), kind: 'song', songId };
+      const newItem = createSetItem({ id: createId(), kind: 'song', songId });
       return editLiveItems((items, session) => queueSongItem(session, items, newItem, placement));
     },
 

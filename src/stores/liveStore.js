@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { isSongItem, shouldKeepLocalPosition } from '../domain/live/position';
+import { getPlayableItems, shouldKeepLocalPosition } from '../domain/live/position';
 import { reduceSession } from '../domain/live/reduceSession';
+import { resolveSetlist } from '../domain/setlist/resolveSetlist';
 import { createReasonError } from '../lib/firebase/errors';
 import { createLiveSessionApi } from '../lib/firebase/liveSessions';
 import { withTimeout } from '../lib/firebase/timeout';
@@ -42,9 +43,7 @@ export function createLiveStore(context) {
 
   function getItems({ setlistId }) {
     const { setlistsById, songsById } = libraryStore.getState();
-    return (setlistsById[setlistId]?.items ?? []).filter(
-      (item) => !isSongItem(item) || songsById[item.songId]?.deletedAt === null,
-    );
+    return getPlayableItems(resolveSetlist(setlistsById[setlistId]?.items ?? [], songsById));
   }
 
   function handleSessions({ latestSession, liveSession }) {

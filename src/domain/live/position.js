@@ -3,6 +3,11 @@
 
 export const isSongItem = (item) => item.kind === 'song';
 
+/** Returns the items of a `resolveSetlist` result, which has none for a deleted song. */
+export function getPlayableItems({ entries }) {
+  return entries.flatMap(({ item }) => item ?? []);
+}
+
 export function findItemIndex(items, itemId) {
   return items.findIndex((item) => item.id === itemId);
 }

@@ -21,7 +21,7 @@ function enterItem(session, item, nowMs) {
   if (item.kind === 'break') return { state: 'break', currentItemId: item.id, currentSongId: null };
   const { playedItems } = session;
   const isContinued = playedItems.at(-1)?.itemId === item.id;
-  const entry = { itemId: item.id, songId: item.songId, startedAtMs: nowMs };
+  const entry = { itemId: item.id, songId: item.songId, key: item.key ?? null, startedAtMs: nowMs };
   return enterPlaying(session, isContinued ? playedItems : [...playedItems, entry], nowMs);
 }
 

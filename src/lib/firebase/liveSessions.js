@@ -14,21 +14,23 @@ import {
   where,
 } from 'firebase/firestore/lite';
 import { z } from 'zod';
+import { keySchema } from '../../../functions/shared/keySchema';
 import { readSnapshot } from './snapshots';
 import { subscribeToQuery } from './subscriptions';
 
 const playedItemSchema = z.object({
   itemId: z.string(),
   songId: z.string(),
+  /** The item's key, which stays in force if the item is removed while it plays. */
+  key: keySchema.nullable().default(null),
   startedAtMs: z.number(),
 });
+const playedItemsSchema = z.array(playedItemSchema.nullable().catch(null));
 
 /** The rules cannot check list elements, so invalid entries of `playedItems` are dropped here. */
 function parseSession(fields) {
   if (!fields) return null;
-  const playedItems = fields.playedItems.flatMap(
-    (entry) => playedItemSchema.safeParse(entry).data ?? [],
-  );
+  const playedItems = playedItemsSchema.parse(fields.playedItems).filter(Boolean);
   return { ...fields, playedItems };
 }
 

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import {
+  useBandStore,
+  useConnectionStore,
+  useLibraryStore,
+  useLiveStore,
+} from '../../contexts/StoresContext';
+import { resolveLiveView } from '../../domain/live/resolveLiveView';
+import { useMembership } from '../../hooks/useMembership';
+import { useRunningOrder } from '../setlists/useRunningOrder';
+
+const NO_ITEMS = [];
+
+/**
+ * Returns the result of `resolveLiveView` with `session`, `runningOrder`, `isLeader`, `leaderName`
+ * and `isReconnecting`, or null if the band has no live session.
+ */
+export function useLiveView() {
+  const { userId } = useMembership();
+  const session = useLiveStore((state) => state.liveSession);
+  const localItemId = useLiveStore((state) => state.localPosition?.itemId);
+  const isListening = useLiveStore((state) => state.isListening);
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const songsById = useLibraryStore((state) => state.songsById);
+  const items = useLibraryStore((state) => state.setlistsById[session?.setlistId]?.items);
+  const runningOrder = useRunningOrder(items ?? NO_ITEMS);
+  const leaderName = useBandStore(
+    (state) => state.members.find((member) => member.userId === session?.leaderId)?.displayName,
+  );
+
+  return useMemo(
+    () =>
+      session && {
+        ...resolveLiveView({ session, runningOrder, songsById, localItemId }),
+        session,
+        runningOrder,
+        leaderName,
+        isLeader: session.leaderId === userId,
+        isReconnecting: !isOnline || !isListening,
+      },
+    [session, runningOrder, songsById, localItemId, leaderName, userId, isOnline, isListening],
+  );
+}
