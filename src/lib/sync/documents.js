@@ -12,12 +12,12 @@ export function getContent(collectionName, libraryDocument) {
   return Object.fromEntries(fieldNames.map((name) => [name, libraryDocument[name]]));
 }
 
-/** Returns `content` without unknown fields, or throws with the reason "invalidContent". */
+/** Returns `content` without unknown fields, or throws with the reason "invalidInput". */
 export function parseContent(collectionName, content) {
   const { data, error } = CONTENT_SCHEMAS[collectionName].safeParse(content);
   if (error) {
     const message = `content is not valid in ${collectionName}: ${error.message}`;
-    throw createReasonError('invalidContent', message, error);
+    throw createReasonError('invalidInput', message, error);
   }
   return data;
 }
