@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { seedUser } from '../../../dev/seed/seedDocuments';
 import { renderApp } from '../../../tests/support/renderApp';
 
 async function submitSignIn({ email, password }) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
 test('an invalid email is reported beside its field', async () => {

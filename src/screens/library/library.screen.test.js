@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSong } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/renderApp';
@@ -26,7 +26,7 @@ async function renderImportOf(files) {
   const { filePicker } = await renderLibrary();
   filePicker.pickFiles.mockResolvedValue(files);
   fireEvent.press(screen.getByLabelText('Import songs'));
-  fireEvent.press(await screen.findByText('Choose files'));
+  await fireEventAsync.press(await screen.findByText('Choose files'));
 }
 
 function getListedTitles() {
@@ -57,7 +57,7 @@ test('an unreadable file is listed with its cause and does not stop the import',
 test('replacing a duplicate updates the existing song', async () => {
   await renderImportOf([buildPickedFile('River Road.cho', '{key: A}\n[A]Down the road')]);
   fireEvent.press(await screen.findByLabelText('Replace River Road'));
-  fireEvent.press(screen.getByText('Import 1 song'));
+  await fireEventAsync.press(screen.getByText('Import 1 song'));
   fireEvent.press(await screen.findByText('Open the library'));
   expect(await screen.findByText('A · 96')).toBeOnTheScreen();
   expect(screen.getByText('2 songs')).toBeOnTheScreen();
