@@ -1,1 +1,6 @@
-export const EDITOR_ROUTES = [];
+import { EditorScreen } from './EditorScreen';
+
+export const EDITOR_ROUTES = [
+  // From iOS 26 a swipe anywhere goes back by default, which would take a chord's drag to the right.
+  { name: 'Editor', component: EditorScreen, options: { fullScreenGestureEnabled: false } },
+];

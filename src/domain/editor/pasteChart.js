@@ -1,0 +1,61 @@
+// `conversion` is a result of `convertChart`.
+import { listChords } from '../chart/capo';
+import { getKeyShift } from '../chords/keys';
+import { createDraft } from './songDraft';
+
+function fillEmptyFields(fields, { song, statedFields }) {
+  const pastedFields = createDraft(song).fields;
+  const hasNotes = fields.notes.includes(pastedFields.notes);
+  return {
+    title: fields.title.trim() || (statedFields.title ? song.title : ''),
+    artist: fields.artist.trim() || pastedFields.artist,
+    key: fields.key ?? (statedFields.key ? song.key : null),
+    bpm: fields.bpm || pastedFields.bpm,
+    timeSig: fields.timeSig ?? statedFields.timeSig ?? null,
+    duration: fields.duration || pastedFields.duration,
+    capo: fields.capo || song.capo,
+    // The parser moves text above the chart into the notes, so dropping them would lose it.
+    notes: hasNotes ? fields.notes : `${fields.notes}\n${pastedFields.notes}`.trim(),
+  };
+}
+
+/** Returns whether the pasted chords are in another key than the one chosen in `fields`. */
+export function hasKeyMismatch(fields, { song, sections }) {
+  return (
+    fields.key !== null &&
+    listChords(sections).length > 0 &&
+    getKeyShift(fields.key, song.key) !== 0
+  );
+}
+
+/** Adds the pasted sections after those of `draft`, and fills its empty fields. */
+export function appendChart(draft, conversion, createId) {
+  const pastedSections = conversion.sections.map((section) => ({ ...section, id: createId() }));
+  return {
+    fields: fillEmptyFields(draft.fields, conversion),
+    sections: [...draft.sections, ...pastedSections],
+  };
+}
+
+/** Replaces the sections of `draft`. The key and the capo describe the chords, so they follow. */
+export function replaceChart({ fields }, conversion, createId) {
+  const { song } = conversion;
+  const chartFields = hasKeyMismatch(fields, conversion)
+    ? { key: song.key, capo: song.capo }
+    : { capo: song.capo || fields.capo };
+  return appendChart({ fields: { ...fields, ...chartFields }, sections: [] }, conversion, createId);
+}
+
+/** Returns the start of `sections`, with at most `maxRowCount` headings and lines. */
+export function truncateSections(sections, maxRowCount) {
+  const keptSections = [];
+  let rowCount = 0;
+  for (const section of sections) {
+    rowCount += 1;
+    if (rowCount <= maxRowCount) {
+      keptSections.push({ ...section, lines: section.lines.slice(0, maxRowCount - rowCount) });
+    }
+    rowCount += section.lines.length;
+  }
+  return { sections: keptSections, isTruncated: rowCount > maxRowCount };
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { buildLine, buildSection, buildSong } from '../../../tests/support/builders';
+import { listChords } from '../chart/capo';
+import { convertChart } from '../chart/convertChart';
+import { appendChart, replaceChart, truncateSections } from './pasteChart';
+import { createDraft, EMPTY_DRAFT } from './songDraft';
+
+const CHART = '[Verse]\nA    D    E   A\nFold the morning paper';
+const HEADER = 'Title: Paper Boats\nArtist: The Tides\nKey: A\nTempo: 104\nTime: 7/8\n\n';
+const DRAFT = createDraft(buildSong());
+
+test('stated fields fill the empty ones', () => {
+  expect(appendChart(EMPTY_DRAFT, convertChart(HEADER + CHART), randomUUID).fields).toMatchObject({
+    title: 'Paper Boats',
+    artist: 'The Tides',
+    key: 'A',
+    bpm: '104',
+    timeSig: '7/8',
+  });
+});
+
+test('appending leaves filled fields alone', () => {
+  expect(appendChart(DRAFT, convertChart(HEADER + CHART), randomUUID).fields).toEqual(DRAFT.fields);
+});
+
+test('a chart that states nothing fills nothing', () => {
+  const { fields } = appendChart(EMPTY_DRAFT, convertChart(CHART), randomUUID);
+  expect(fields).toEqual(EMPTY_DRAFT.fields);
+});
+
+test('appended sections follow the existing ones, with new ids', () => {
+  const { sections } = appendChart(DRAFT, convertChart(CHART), () => 'new');
+  expect(sections.map(({ id }) => id)).toEqual([DRAFT.sections[0].id, 'new']);
+});
+
+test('replacing leaves only the pasted chords', () => {
+  const { sections } = replaceChart(DRAFT, convertChart(CHART), randomUUID);
+  expect(listChords(sections)).toEqual(['A', 'D', 'E', 'A']);
+});
+
+test('replacing takes the sounding key and the capo of the pasted chart', () => {
+  const { fields } = replaceChart(DRAFT, convertChart(`Capo 2\n\n${CHART}`), randomUUID);
+  expect(fields).toMatchObject({ key: 'B', capo: 2 });
+});
+
+test('truncateSections counts headings and lines', () => {
+  const section = buildSection({ lines: [buildLine('One'), buildLine('Two')] });
+  expect(truncateSections([section, section], 2)).toEqual({
+    sections: [{ ...section, lines: [buildLine('One')] }],
+    isTruncated: true,
+  });
+});

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { buildLine, buildSection, buildSong } from '../../../tests/support/builders';
+import {
+  openNewSong,
+  openSeededSong,
+  pressButton,
+  pressRadio,
+} from '../../../tests/support/editorScreen';
+
+function dragChord(label, { x, y }, finalState = State.END) {
+  const destination = { absoluteX: 100 + x, absoluteY: 300 + y };
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(label), [
+      { state: State.BEGAN, absoluteX: 100, absoluteY: 300 },
+      { state: State.ACTIVE, ...destination },
+      { state: finalState, ...destination },
+    ]),
+  );
+}
+
+test('dragging a chord moves it to the word under the caret', async () => {
+  await openSeededSong();
+  await dragChord('G on “Down”', { x: 60, y: 0 });
+  expect(screen.getByLabelText('G on “along”')).toBeOnTheScreen();
+});
+
+test('a cancelled drag leaves the chord where it was', async () => {
+  await openSeededSong();
+  await dragChord('G on “Down”', { x: 60, y: 0 }, State.CANCELLED);
+  expect(screen.getByLabelText('G on “Down”')).toBeOnTheScreen();
+});
+
+test('a chord is built from its root, accidental, quality and bass', async () => {
+  await openSeededSong();
+  await pressButton('river');
+  await pressRadio('B');
+  await pressButton('Flat');
+  await pressRadio('m7');
+  await pressRadio('/ bass');
+  await pressRadio('F');
+  await pressButton('Place Bbm7/F');
+  expect(screen.getByLabelText('Bbm7/F on “river”')).toBeOnTheScreen();
+});
+
+test('Move right in the picker moves a chord by one character', async () => {
+  const sections = [buildSection({ lines: [buildLine('a road', { 1: 'G' })] })];
+  await openSeededSong({ song: buildSong({ sections }) });
+  await pressButton('G');
+  await pressButton('Move right');
+  await pressButton('Done');
+  expect(screen.getByLabelText('G on “road”')).toBeOnTheScreen();
+});
+
+test('Undo brings back a removed chord', async () => {
+  await openSeededSong();
+  await pressButton('G on “Down”');
+  await pressButton('Remove chord');
+  expect(screen.queryByLabelText('G on “Down”')).toBeNull();
+  await pressButton('Undo');
+  expect(screen.getByLabelText('G on “Down”')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Move the chords', 'A on “Down”'],
+  ['Keep the chords', 'G on “Down”'],
+])('changing the key to A with "%s" shows %s', async (answer, expectedLabel) => {
+  await openSeededSong();
+  fireEvent.press(screen.getByText('River Road'));
+  await pressButton('Key: G');
+  await pressRadio('A');
+  await pressButton(answer);
+  expect(screen.getByLabelText('Key: A')).toBeOnTheScreen();
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('the time signature can be 9/8', async () => {
+  await openNewSong();
+  await pressButton('Time signature: 4/4');
+  await pressRadio('9/8');
+  expect(screen.getByLabelText('Time signature: 9/8')).toBeOnTheScreen();
+});
+
+test('Add section goes on to its lyrics, whose words then take chords', async () => {
+  await openNewSong();
+  await pressButton('Add section');
+  await pressRadio('Chorus');
+  await pressButton('Repeat more');
+  await pressButton('Add');
+  fireEvent.changeText(await screen.findByLabelText('Lyrics'), 'Carry me home');
+  await pressButton('Done');
+  expect(await screen.findByText('Chorus ×2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'home' })).toBeOnTheScreen();
+});
+
+test('a line that is marked chord-only keeps its chords', async () => {
+  await openSeededSong();
+  await pressButton(/^Line options/);
+  fireEvent.press(await screen.findByText('Make it chord-only'));
+  expect(await screen.findByLabelText('Line options: G D/F#')).toBeOnTheScreen();
+});
+
+test('a denied clipboard opens the text field', async () => {
+  await openNewSong({ clipboard: { readText: jest.fn().mockRejectedValue(new Error('denied')) } });
+  await pressButton('Paste');
+  fireEvent.changeText(await screen.findByLabelText('Chords and lyrics'), '[G]Carry me home');
+  await pressButton('Use this chart');
+  expect(await screen.findByLabelText('G on “Carry”')).toBeOnTheScreen();
+});
+
+test('the paste preview names a chord that will not transpose', async () => {
+  await openNewSong({ clipboard: { readText: async () => 'G   C   Hm7\nCarry me home' } });
+  await pressButton('Paste');
+  expect(await screen.findByText('Not recognised, and will not transpose: Hm7')).toBeOnTheScreen();
+});

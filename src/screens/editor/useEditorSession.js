@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLibraryStore, useStores } from '../../contexts/StoresContext';
+import { createDraft, EMPTY_DRAFT, parseStoredDraft } from '../../domain/editor/songDraft';
+import { parseSections } from '../../domain/song/songSchema';
+import { createEditorStore } from './editorStore';
+
+function createSession({ song, storedDraft, draftKey, createId }) {
+  const savedDraft = song ? createDraft(song) : EMPTY_DRAFT;
+  return {
+    id: createId(),
+    songId: song?.id ?? createId(),
+    isNew: !song,
+    isRestored: storedDraft !== null,
+    draftKey,
+    baseVersion: storedDraft?.baseVersion ?? song?.version ?? 0,
+    /** The stored `sections` string if it cannot be parsed, and otherwise null. */
+    damagedSections: song && !parseSections(song.sections) ? song.sections : null,
+    store: createEditorStore({ savedDraft, initialDraft: storedDraft?.draft ?? savedDraft }),
+  };
+}
+
+/**
+ * Opens the song `songId`, or a new song, with its stored draft if there is one. `session` is null
+ * while loading and if `isMissing`. `discardDraft` starts a new session from the saved song.
+ */
+export function useEditorSession(songId) {
+  const { drafts, library } = useStores();
+  const { createId } = useServices();
+  const isLoaded = useLibraryStore((state) => state.isLoaded);
+  const [result, setResult] = useState({ session: null, isMissing: false });
+  const [discardCount, setDiscardCount] = useState(0);
+  const draftKey = `songs/${songId ?? 'new'}`;
+
+  useEffect(() => {
+    if (!isLoaded) return undefined;
+    let isCurrent = true;
+    drafts.readDraft(draftKey).then((storedValue) => {
+      if (!isCurrent) return;
+      const song = library.getState().songsById[songId];
+      const isMissing = Boolean(songId) && song?.deletedAt !== null;
+      const storedDraft = parseStoredDraft(storedValue);
+      const session = isMissing ? null : createSession({ song, storedDraft, draftKey, createId });
+      setResult({ session, isMissing });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [createId, discardCount, draftKey, drafts, isLoaded, library, songId]);
+
+  async function discardDraft() {
+    await drafts.removeDraft(draftKey);
+    setDiscardCount((count) => count + 1);
+  }
+
+  return { ...result, discardDraft };
+}
