@@ -1,20 +1,17 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { BreakRow } from '../../../components/setlist/BreakRow';
 import { SetHeading } from '../../../components/setlist/SetHeading';
 import { SetlistSongRow } from '../../../components/setlist/SetlistSongRow';
 import { Touchable } from '../../../components/Touchable';
-import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { OptionsButton } from '../OptionsButton';
+import { DragHandle } from './DragHandle';
 import { createEntryMenu, getEntryName } from './entryMenus';
 
 /** Every edit creates new entry objects, so they are compared by their fields. */
@@ -64,31 +61,3 @@ export const EditableEntry = memo(function EditableEntry({ entry, actions }) {
     </View>
   );
 }, arePropsEqual);
-
-/** Screen readers skip the handle, and use Move up and Move down in the entry's menu. */
-function DragHandle() {
-  const startDrag = useReorderableDrag();
-  const { haptics } = useServices();
-  return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      style={styles.handle}
-      onPressIn={() => {
-        haptics.playLightImpact();
-        startDrag();
-      }}
-    >
-      <Icon name="reorder-three" color="textTertiary" />
-    </Pressable>
-  );
-}
-
-const styles = StyleSheet.create({
-  handle: {
-    width: TOUCH_TARGET_SIZE,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
