@@ -199,3 +199,15 @@ test.describe('in a Turkish browser', () => {
     await expect(getButton(page, 'Send request')).toBeVisible();
   });
 });
+
+test('the tip form opens on a second tap after its download failed', async ({ page }) => {
+  await page.route(/tipDialog\.js/, (route) => route.abort(), { times: 1 });
+  await openSeededPage(page);
+  const failedDownload = page.waitForEvent('requestfailed');
+  await getButton(page, 'Tip the band').tap();
+  await failedDownload;
+
+  await getButton(page, 'Tip the band').tap();
+
+  await expect(page.getByLabel('Amount')).toBeVisible();
+});

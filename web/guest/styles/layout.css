@@ -110,12 +110,9 @@ footer a {
   padding: 20px 0 20px 16px;
 }
 
-aside {
+.tip-bar {
   position: sticky;
   bottom: 0;
-}
-
-.tip-bar {
   padding: 12px max(16px, 50% - 210px) max(12px, env(safe-area-inset-bottom));
   border-top: 1px solid var(--border);
   background: var(--surface);
