@@ -52,8 +52,7 @@ export function createLiveStore(context) {
       localPosition &&
       liveSession &&
       liveSession.id === previous?.id &&
-      (liveSession.currentItemId === previous.currentItemId ||
-        shouldKeepLocalPosition(localPosition, liveSession, getItems(liveSession)));
+      shouldKeepLocalPosition(localPosition, previous, liveSession, getItems(liveSession));
     store.setState({
       isLoaded: true,
       latestSession,

@@ -47,7 +47,7 @@ defineScreenshots(
     await captureScreen('setlist-picker');
     await leader.getByRole('button', { name: /Friday at the Pier/ }).tap();
     await openTab(follower, t('common.tabs.live'));
-    await getButton(follower, t('live.tab.open')).waitFor();
+    await getButton(follower, t('setlists.view.openShow')).waitFor();
     await captureScreen('tab-active', follower);
     await tapButton(follower, 'live.goLive.join.confirm');
     await captureBoth('ready');

@@ -63,6 +63,12 @@ describe('device storage of format 1', () => {
     expect(await client.stores.drafts.readDraft('song/new')).toEqual({ title: 'Unfinished' });
   });
 
+  test('opens its live session', async () => {
+    const { stores } = await openFixture();
+
+    expect(stores.live.getState().latestSession).toMatchObject({ currentSongId: 'river-road' });
+  });
+
   test('opens its preferences and settings', async () => {
     const client = await openFixture();
 

@@ -43,12 +43,14 @@ export function findNextItem(session, items) {
 }
 
 /**
- * Returns whether a device stays on its `localPosition` when the session moves. A position chosen
- * offline is what the band is playing, so a session that is still catching up must not undo it.
+ * Returns whether a device stays on its `localPosition` when `previous` becomes `session`. A move
+ * brings everyone back, but a position chosen offline is what the band is playing, so a session
+ * that is still behind it must not undo it.
  */
-export function shouldKeepLocalPosition(localPosition, session, items) {
-  return (
-    localPosition.isChosenOffline &&
-    findItemIndex(items, localPosition.itemId) > findItemIndex(items, session.currentItemId)
-  );
+export function shouldKeepLocalPosition(localPosition, previous, session, items) {
+  const hasMoved =
+    session.currentItemId !== previous.currentItemId || session.state !== previous.state;
+  const isAhead =
+    findItemIndex(items, localPosition.itemId) > findItemIndex(items, session.currentItemId);
+  return !hasMoved || (localPosition.isChosenOffline && isAhead);
 }

@@ -7,13 +7,17 @@ import { useLiveStore } from '../../contexts/StoresContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useGoLive } from './useGoLive';
+import { useIsReplaceable } from './useServerTime';
 
-/** Names the leader to a follower, and lets an admin take over. */
+/** Names the leader to a follower, and lets an admin take over or anyone replace an idle session. */
 export function LeaderRow({ view: { session, leaderName, isReconnecting } }) {
   const { t } = useTranslation();
   const { isAdmin } = useMembership();
   const { requestConfirmation } = useOverlays();
   const takeOverLiveSession = useLiveStore((state) => state.takeOverLiveSession);
+  const isReplaceable = useIsReplaceable(session);
+  const [goLive, isGoingLive] = useGoLive();
 
   const [takeOverSession, isPending] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -35,6 +39,14 @@ export function LeaderRow({ view: { session, leaderName, isReconnecting } }) {
           label={t('live.takeOver.action')}
           disabled={isReconnecting || isPending}
           onPress={() => takeOverSession()}
+        />
+      )}
+      {!isAdmin && isReplaceable && (
+        <Chip
+          icon="radio-outline"
+          label={t('live.goLive.replace.action')}
+          disabled={isReconnecting || isGoingLive}
+          onPress={() => goLive(session.setlistId)}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { formatClock } from '../../domain/live/sessionTime';
 import { LiveMark } from './LiveMark';
 import { SongTitle } from './SongTitle';
-import { useElapsedMs } from './useElapsedMs';
+import { useElapsedMs } from './useServerTime';
 
 /** The position and elapsed time, then the buttons `children`. With `titleVariant`, also the song. */
 export function LiveHeader({ view, titleVariant, closeLabel, children }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -14,15 +14,15 @@ import { findItemIndex, isItemPlayed } from '../../domain/live/position';
 import { LeaderRow } from './LeaderRow';
 import { useSetlistActions } from './useSetlistActions';
 
+const PRECEDING_ROW_COUNT = 2;
+
 /** The running order. `onShowChart` follows the choice of a song to show on this device. */
 export function LiveSetlist({ view, onShowChart }) {
   const { t } = useTranslation();
   const { session, runningOrder, isLeader } = view;
   const setLocalItem = useLiveStore((state) => state.setLocalItem);
   const { openSongMenu, pickNextSong } = useSetlistActions(view, { onViewSong: viewSong });
-  const [initialScrollIndex] = useState(() =>
-    Math.max(0, findItemIndex(runningOrder.entries, session.currentItemId) - 1),
-  );
+  const scrollProps = useScrollToCurrentItem(view);
 
   function viewSong(entry) {
     setLocalItem(entry.id);
@@ -52,7 +52,7 @@ export function LiveSetlist({ view, onShowChart }) {
         data={runningOrder.entries}
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => entry.kind}
-        initialScrollIndex={initialScrollIndex}
+        {...scrollProps}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderEntry}
         contentContainerStyle={styles.list}
@@ -62,6 +62,22 @@ export function LiveSetlist({ view, onShowChart }) {
       />
     </>
   );
+}
+
+/** Returns the list props that keep the current item near the top as the session moves. */
+function useScrollToCurrentItem({ session, runningOrder }) {
+  const ref = useRef(null);
+  const currentIndex = findItemIndex(runningOrder.entries, session.currentItemId);
+  const index = Math.max(0, currentIndex - PRECEDING_ROW_COUNT);
+  const [initialScrollIndex] = useState(index);
+  const scrolledIndexRef = useRef(index);
+
+  useEffect(() => {
+    if (index !== scrolledIndexRef.current) ref.current.scrollToIndex({ index, animated: true });
+    scrolledIndexRef.current = index;
+  }, [index]);
+
+  return { ref, initialScrollIndex };
 }
 
 function EditChips({ view, onPickSong }) {

@@ -19,11 +19,7 @@ export function NowPlayingCard({ view }) {
     <Card style={styles.card}>
       {shownEntry && <SongSummary entry={shownEntry} isLocal={view.isLocal} />}
       {!shownEntry && session.state === 'break' && <BreakSummary view={view} />}
-      {!shownEntry && session.state !== 'break' && (
-        <AppText role="heading" variant="heading" numberOfLines={2}>
-          {session.setlistName}
-        </AppText>
-      )}
+      {!shownEntry && session.state !== 'break' && <WaitingSummary session={session} />}
       <NextSongRow view={view} />
     </Card>
   );
@@ -45,6 +41,18 @@ function SongSummary({ entry, isLocal }) {
       </View>
       {Boolean(entry.item.note) && <Banner message={entry.item.note} numberOfLines={2} />}
     </>
+  );
+}
+
+function WaitingSummary({ session }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Label color="accent">{t(`live.standby.${session.state}.title`)}</Label>
+      <AppText role="heading" variant="heading" numberOfLines={2}>
+        {session.setlistName}
+      </AppText>
+    </View>
   );
 }
 

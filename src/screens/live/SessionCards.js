@@ -5,21 +5,16 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconRing } from '../../components/IconRing';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
-import { RowGroup } from '../../components/RowGroup';
 import { SPACING } from '../../constants/theme';
-import { useLibraryStore } from '../../contexts/StoresContext';
-import { isSongItem } from '../../domain/live/position';
-import { groupSetlists } from '../../domain/setlist/groupSetlists';
-import { useOverlays } from '../../hooks/useOverlays';
-import { formatDateAndVenue, formatIsoDate, joinDetails } from '../../lib/formatting';
+import { joinDetails } from '../../lib/formatting';
+import { GoLiveButton } from './GoLiveButton';
 import { LiveMark } from './LiveMark';
-import { useGoLive } from './useGoLive';
+import { useIsReplaceable } from './useServerTime';
 
 export function CurrentSessionCard({ view: { session, leaderName } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isReplaceable = useIsReplaceable(session);
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
@@ -32,28 +27,18 @@ export function CurrentSessionCard({ view: { session, leaderName } }) {
         </AppText>
       </View>
       <Button
-        icon="radio-outline"
-        label={t('live.tab.open')}
+        label={t('setlists.view.openShow')}
         onPress={() => navigation.navigate('LiveSession')}
       />
+      {isReplaceable && (
+        <GoLiveButton variant="secondary" label={t('live.goLive.replace.action')} />
+      )}
     </Card>
   );
 }
 
 export function GoLiveCard() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { openSheet } = useOverlays();
-  const [goLive, isPending] = useGoLive();
-  const setlists = useLibraryStore((state) => state.setlists).filter(({ items }) =>
-    items.some(isSongItem),
-  );
-
-  async function chooseSetlist() {
-    const setlistId = await openSheet(SetlistPickerSheet, { setlists });
-    if (setlistId) await goLive(setlistId);
-  }
-
   return (
     <Card style={styles.card}>
       <View style={[styles.texts, styles.centered]}>
@@ -65,49 +50,13 @@ export function GoLiveCard() {
           {t('live.tab.idle.message')}
         </AppText>
       </View>
-      {setlists.length > 0 ? (
-        <Button
-          icon="radio-outline"
-          label={t('setlists.view.goLive')}
-          isLoading={isPending}
-          onPress={chooseSetlist}
-        />
-      ) : (
-        <Button
-          icon="add"
-          label={t('setlists.newSetlist')}
-          onPress={() => navigation.navigate('SetlistEdit', {})}
-        />
-      )}
+      <GoLiveButton label={t('setlists.view.goLive')} />
     </Card>
   );
 }
 
-/** Closes with the id of one of `setlists`. The next gig comes first. */
-function SetlistPickerSheet({ setlists, closeSheet }) {
-  const { t, i18n } = useTranslation();
-  const groups = groupSetlists(setlists, formatIsoDate(new Date()), i18n.language);
-  return (
-    <Sheet title={t('live.tab.pickSetlist')}>
-      <RowGroup>
-        {groups
-          .flatMap((group) => group.setlists)
-          .map((setlist) => (
-            <ListRow
-              key={setlist.id}
-              title={setlist.name}
-              subtitle={formatDateAndVenue(setlist, i18n.language)}
-              hasChevron
-              onPress={() => closeSheet(setlist.id)}
-            />
-          ))}
-      </RowGroup>
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
-  texts: { gap: SPACING.xs },
+  card: { gap: SPACING.sm },
+  texts: { gap: SPACING.xs, marginBottom: SPACING.sm },
   centered: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
 });

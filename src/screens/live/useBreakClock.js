@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatClock, getBreakClock } from '../../domain/live/sessionTime';
-import { useElapsedMs } from './useElapsedMs';
+import { useElapsedMs } from './useServerTime';
 
 /** Returns the running break's `{ time, caption, color }`. It renders its caller each second. */
 export function useBreakClock({ session, breakEntry }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -15,12 +15,13 @@ import { NoticeRow } from './NoticeRow';
 export function TabletLayout({ view }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const { isLeader, shownEntry } = view;
   const [tab, setTab] = useState(isLeader ? 'guests' : 'setlist');
   return (
     <View style={styles.columns}>
       <View style={styles.main}>
-        <LiveHeader view={view} titleVariant="title">
+        <LiveHeader view={view} titleVariant={width > height ? 'title' : 'heading'}>
           {isLeader && <StageButton />}
         </LiveHeader>
         <LiveChart view={view} />
@@ -42,7 +43,7 @@ const useStyles = createStylesHook((colors) => ({
   nextSong: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   sidebar: {
     width: '32%',
-    minWidth: 320,
+    minWidth: 350,
     paddingTop: SPACING.lg,
     borderLeftWidth: 1,
     borderColor: colors.border,
