@@ -5,8 +5,9 @@ import { diffEntries } from './diffEntries';
 function listEntries(sections) {
   return sections.flatMap((section) => {
     const { type, label, repeat, note, lines } = section;
+    const signature = JSON.stringify({ type, label, repeat, note: note ?? '' });
     return [
-      { section, line: null, signature: JSON.stringify({ type, label, repeat, note: note ?? '' }) },
+      { section, line: null, signature, isHunkStart: true },
       ...lines.map((line) => ({
         section,
         line,

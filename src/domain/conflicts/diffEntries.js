@@ -42,7 +42,7 @@ function getSide(pairs, side) {
 /**
  * Compares two lists of entries by their `signature` strings. Returns the hunks that differ, each
  * `{ mine, theirs }`: that side's entries with `isChanged` added, between up to `contextCount`
- * unchanged ones.
+ * unchanged ones. An entry with `isHunkStart` never continues the hunk before it.
  */
 export function diffEntries(myEntries, theirEntries, { contextCount = 0 } = {}) {
   const pairs = alignEntries(myEntries, theirEntries);
@@ -51,8 +51,9 @@ export function diffEntries(myEntries, theirEntries, { contextCount = 0 } = {}) 
   pairs.forEach((pair, index) => {
     const startIndex = Math.max(index - contextCount, 0);
     const isIncluded = hasChange(pairs.slice(startIndex, index + contextCount + 1));
+    const { isHunkStart } = pair.mine ?? pair.theirs;
+    if (!isIncluded || isHunkStart || groups.at(-1).length === MAX_HUNK_LENGTH) groups.push([]);
     if (isIncluded) groups.at(-1).push(pair);
-    if (!isIncluded || groups.at(-1).length === MAX_HUNK_LENGTH) groups.push([]);
   });
   return groups
     .filter(hasChange)

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -59,6 +60,7 @@ export function RecentlyDeletedScreen() {
 function DeletedRow({ collectionName, libraryDocument }) {
   const { id, updatedBy, deletedAt, syncState } = libraryDocument;
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
   const { showToast } = useOverlays();
   const formatAuthor = useAuthorFormatter(t('sync.authors.you'));
   const restoreDocument = useLibraryStore((state) => state.restoreDocument);
@@ -68,6 +70,8 @@ function DeletedRow({ collectionName, libraryDocument }) {
     await restoreDocument(collectionName, id);
     showToast({ message: t('sync.deleted.restored', { name }) });
   });
+  const openConflict = () =>
+    navigation.navigate('SyncConflict', { collectionName, documentId: id });
 
   return (
     <ListRow
@@ -82,7 +86,7 @@ function DeletedRow({ collectionName, libraryDocument }) {
             size="small"
             label={t('sync.deleted.restore')}
             aria-label={t('sync.deleted.restoreNamed', { name })}
-            onPress={handleRestore}
+            onPress={syncState === 'conflict' ? openConflict : handleRestore}
           />
         </>
       }

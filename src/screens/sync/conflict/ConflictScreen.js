@@ -40,7 +40,7 @@ function ConflictDetail({ conflict }) {
         title={getDocumentName(conflict.mine)}
         subtitle={t(`sync.conflict.subtitle.${conflict.collectionName}`)}
       />
-      <View style={styles.body} onLayout={handleLayout}>
+      <View testID="conflict-body" style={styles.body} onLayout={handleLayout}>
         {size && (
           <FlashList
             data={differences}

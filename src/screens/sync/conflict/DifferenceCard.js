@@ -43,7 +43,8 @@ function SideContent({ difference: { kind, fieldName }, value, width }) {
   if (kind === 'damagedChart') {
     return <AppText>{value ? t('sync.conflict.damaged') : t('sync.conflict.readable')}</AppText>;
   }
-  if (!value || value.length === 0) {
+  if (!value) return <AppText color="textTertiary">{t('sync.conflict.noValue')}</AppText>;
+  if (value.length === 0) {
     return <AppText color="textTertiary">{t('sync.conflict.absent')}</AppText>;
   }
   if (kind === 'chart') return <ChartExcerpt sections={value} width={width} />;
