@@ -110,5 +110,5 @@ function EffectRow({ name }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg },
+  content: { gap: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -9,9 +9,14 @@ import { useOverlays } from '../../../hooks/useOverlays';
 export function useConfirmedBandCall() {
   const { requestConfirmation, showToast } = useOverlays();
   const callBandFunction = useBandStore((state) => state.callBandFunction);
-  return useAsyncAction(async ({ functionName, input, successMessage, ...confirmation }) => {
-    if (!(await requestConfirmation(confirmation))) return;
+  const [callFunction, isPending] = useAsyncAction(async (functionName, input, successMessage) => {
     await callBandFunction(functionName, input);
     showToast({ message: successMessage });
   });
+
+  async function confirmAndCall({ functionName, input, successMessage, ...confirmation }) {
+    if (await requestConfirmation(confirmation)) callFunction(functionName, input, successMessage);
+  }
+
+  return [confirmAndCall, isPending];
 }

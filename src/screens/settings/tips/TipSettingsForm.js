@@ -11,9 +11,9 @@ import {
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/Chip';
 import { Label } from '../../../components/Label';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -101,9 +101,9 @@ function TipFields({ form }) {
   const isMethodMissing = Boolean(linkProps.error) && linkProps.value.trim() === '';
   return (
     <>
-      <View>
+      <View style={styles.field}>
         <Label aria-hidden>{t('settings.tips.currency')}</Label>
-        <ChipGroup
+        <SegmentedControl
           label={t('settings.tips.currency')}
           options={CURRENCY_OPTIONS}
           value={form.values.currency}
@@ -141,4 +141,5 @@ function TipFields({ form }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
+  field: { gap: 6 },
 });
