@@ -36,11 +36,11 @@ function findClippedTexts(stagePage) {
   const bounds = stagePage.getBoundingClientRect();
   return [...stagePage.querySelectorAll('[data-testid^=chart-]')]
     .filter((element) => {
-      const { right, bottom } = element.getBoundingClientRect();
+      const range = stagePage.ownerDocument.createRange();
+      range.selectNodeContents(element);
+      const { right, bottom } = range.getBoundingClientRect();
       return (
-        right > bounds.right + 2 ||
-        bottom > bounds.bottom ||
-        element.scrollWidth > element.clientWidth
+        right > bounds.right || bottom > bounds.bottom || element.scrollWidth > element.clientWidth
       );
     })
     .map((element) => element.textContent);

@@ -52,19 +52,22 @@ defineScreenshots('song', async ({ page, t, profile, captureScreen }) => {
   await captureScreen('autoscroll');
 });
 
-defineScreenshots('song-states', async ({ page, t, profile, isTablet, captureScreen }) => {
-  const song = buildSong({ sections: [] });
+/** Opens `song`, and resolves to a function that changes it as a bandmate would. */
+async function openSharedSong(page, profile, song) {
   const { bandId, members } = await seedBand({ members: [{ profile }], songs: [song] });
   const updateSong = (fields) =>
-    adminFirestore
-      .doc(`bands/${bandId}/songs/${song.id}`)
-      .update({
-        ...fields,
-        version: FieldValue.increment(1),
-        updatedAt: FieldValue.serverTimestamp(),
-      });
+    adminFirestore.doc(`bands/${bandId}/songs/${song.id}`).update({
+      ...fields,
+      version: FieldValue.increment(1),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
   await signInToBand(page, members[0]);
   await getVisibleText(page, song.title).tap();
+  return updateSong;
+}
+
+defineScreenshots('song-states', async ({ page, t, profile, isTablet, captureScreen }) => {
+  const updateSong = await openSharedSong(page, profile, buildSong({ sections: [] }));
   await captureScreen('empty');
 
   await updateSong({ sections: '[{' });
@@ -76,4 +79,18 @@ defineScreenshots('song-states', async ({ page, t, profile, isTablet, captureScr
   await updateSong({ deletedAt: FieldValue.serverTimestamp() });
   await getVisibleText(page, t('song.notFound.title')).waitFor();
   await captureScreen('not-found');
+});
+
+defineScreenshots('song-sync', async ({ page, t, profile, captureScreen }) => {
+  const updateSong = await openSharedSong(page, profile, buildSong());
+  await getButton(page, t('song.transpose.increase')).tap();
+  await getButton(page, t('song.menu')).tap();
+  await getVisibleText(page, t('song.saveForBand.label')).tap();
+  await updateSong({ bpm: 100 });
+  await getButton(page, t('song.saveForBand.confirm')).tap();
+  await getVisibleText(page, t('song.conflict.message')).waitFor();
+  await getVisibleText(page, t('song.saveForBand.saved', { newKey: 'Ab' })).waitFor({
+    state: 'hidden',
+  });
+  await captureScreen('conflict');
 });

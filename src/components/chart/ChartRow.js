@@ -2,10 +2,15 @@ import { Fragment, memo } from 'react';
 import { Text, View } from 'react-native';
 import { splitAtBassNote } from '../../domain/layout/bassNote';
 import { WIDTH_TOLERANCE } from '../../domain/layout/chartMetrics';
+import { measureText } from '../../domain/layout/measureText';
 import { ChartText, preserveSpaces } from './ChartText';
 
 /** Covers the rounding of font sizes and view frames to whole pixels. */
 const CHORD_BOX_PADDING = 2;
+/** Nearly every chord fits this box, so a transpose changes its text and not its style. */
+const MIN_CHORD_BOX_WIDTH_EM = 5;
+/** A character outside the width table counts as 1 em, which can be twice its drawn width. */
+const MAX_WIDTH_OVERESTIMATE = 2;
 
 /**
  * One row from `layoutChart`, read by a screen reader as one element. `styles` and
@@ -38,15 +43,12 @@ export const ChartRow = memo(function ChartRow({
  * platform draws the text before it.
  */
 function TextSegments({ row, metrics, styles, color }) {
-  const textStyle = [styles[row.kind], row.kind === 'heading' && { color }];
   return row.segments.map((segment, index) => {
-    const hasChord = segment.chord !== null;
-    const width = getChordBoxWidth(segment);
-    const hasNextChord = hasChord && index < row.segments.length - 1;
-    const minWidth = hasNextChord ? segment.chordWidth + metrics.chordGap : 0;
+    const width = getChordBoxWidth(segment, metrics);
+    const isLast = index === row.segments.length - 1;
     return (
       <Fragment key={index}>
-        {hasChord && (
+        {segment.chord !== null && (
           <Chord
             segment={segment}
             metrics={metrics}
@@ -54,15 +56,45 @@ function TextSegments({ row, metrics, styles, color }) {
             style={{ width, marginRight: -width }}
           />
         )}
-        <ChartText
-          testID={`chart-${row.kind}`}
-          style={[textStyle, { marginTop: row.chordHeight, minWidth }]}
-        >
-          {preserveSpaces(segment.text)}
-        </ChartText>
+        <SegmentText
+          text={segment.text}
+          kind={row.kind}
+          styles={styles}
+          headingColor={color}
+          marginTop={row.chordHeight}
+          minWidth={isLast ? 0 : getMinTextWidth(segment, metrics)}
+        />
       </Fragment>
     );
   });
+}
+
+const SegmentText = memo(function SegmentText({
+  text,
+  kind,
+  styles,
+  headingColor,
+  marginTop,
+  minWidth,
+}) {
+  return (
+    <ChartText
+      testID={`chart-${kind}`}
+      style={[styles[kind], kind === 'heading' && { color: headingColor }, { marginTop, minWidth }]}
+    >
+      {preserveSpaces(text)}
+    </ChartText>
+  );
+});
+
+/**
+ * Returns the width that keeps the next chord clear of the chord of `segment`. It is 0 for text that
+ * is far wider than that, so a transpose leaves the props of most lyrics unchanged.
+ */
+function getMinTextWidth({ chord, chordWidth, text }, metrics) {
+  const minWidth = chordWidth + metrics.chordGap;
+  const isWideEnough = measureText(text, metrics.lyric) > minWidth * MAX_WIDTH_OVERESTIMATE;
+  return chord === null || isWideEnough ? 0 : minWidth;
 }
 
 function ChordOnlySegments({ row, metrics, styles }) {
@@ -75,7 +107,7 @@ function ChordOnlySegments({ row, metrics, styles }) {
         </ChartText>
       );
     }
-    const style = [position, { width: getChordBoxWidth(segment) }];
+    const style = [position, { width: getChordBoxWidth(segment, metrics) }];
     return <Chord key={index} segment={segment} metrics={metrics} styles={styles} style={style} />;
   });
 }
@@ -98,8 +130,9 @@ function Chord({ segment, metrics, styles, style }) {
   );
 }
 
-function getChordBoxWidth(segment) {
-  return Math.ceil(segment.chordWidth * WIDTH_TOLERANCE) + CHORD_BOX_PADDING;
+function getChordBoxWidth(segment, metrics) {
+  const fittedWidth = Math.ceil(segment.chordWidth * WIDTH_TOLERANCE) + CHORD_BOX_PADDING;
+  return Math.max(fittedWidth, metrics.chord.fontSize * MIN_CHORD_BOX_WIDTH_EM);
 }
 
 function getRowLabel({ kind, segments }, chordsLabel) {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import {
@@ -7,7 +7,7 @@ import {
   getColumnWidth,
 } from '../../domain/layout/chartMetrics';
 import { layoutChart } from '../../domain/layout/layoutChart';
-import { balanceColumns } from '../../domain/layout/paginateChart';
+import { balanceColumns, findOverflowIndex } from '../../domain/layout/paginateChart';
 import { ChartPage } from './ChartPage';
 
 /** A column of this width holds a usual lyric line, about 40 characters, without wrapping. */
@@ -34,11 +34,34 @@ export function ChartView({
     () => createChartMetrics({ fontSize: scaledFontSize, role }),
     [scaledFontSize, role],
   );
-  const columns = useMemo(() => {
-    if (!(columnWidth > 0)) return [];
+  const layout = useMemo(() => {
+    if (!(columnWidth > 0)) return { columns: [], metrics, columnWidth };
     const rows = layoutChart({ sections, width: columnWidth, metrics, t });
-    return hasTwoColumns ? balanceColumns(rows) : [rows];
+    return { columns: hasTwoColumns ? balanceColumns(rows) : [rows], metrics, columnWidth };
   }, [sections, columnWidth, metrics, hasTwoColumns, t]);
+  const columns = useDeferredColumns(layout);
 
   return <ChartPage columns={columns} metrics={metrics} columnWidth={columnWidth} />;
+}
+
+/**
+ * Returns the columns of `layout`, whose first screenful updates at once and whose other rows follow
+ * in a background render. So a long chart opens and transposes nearly as fast as a short one.
+ */
+function useDeferredColumns(layout) {
+  const { height } = useWindowDimensions();
+  const deferredLayout = useDeferredValue(layout, { ...layout, columns: [] });
+
+  return useMemo(() => {
+    const isResized =
+      deferredLayout.metrics !== layout.metrics ||
+      deferredLayout.columnWidth !== layout.columnWidth;
+    if (isResized) return layout.columns;
+    return layout.columns.map((rows, index) => {
+      if (rows.length === 0) return rows;
+      const splitIndex = findOverflowIndex(rows, 0, height);
+      const deferredRows = deferredLayout.columns[index] ?? [];
+      return [...rows.slice(0, splitIndex), ...deferredRows.slice(splitIndex, rows.length)];
+    });
+  }, [layout, deferredLayout, height]);
 }

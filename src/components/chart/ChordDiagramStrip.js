@@ -79,7 +79,7 @@ function getKeyboardLabel(chord, keys, t) {
 const useStyles = createStylesHook((colors) => ({
   // The strip scrolls under the chart's side padding, to the edges of the screen.
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: { gap: 6, paddingHorizontal: SPACING.lg },
   card: {
     alignItems: 'center',
     paddingTop: 6,

@@ -32,6 +32,12 @@ test("a section without a label is headed by its type's translated name", () => 
   expect(screen.getByRole('heading', { name: 'Nakarat ×2' })).toBeOnTheScreen();
 });
 
+test('rows below the first screenful are drawn too', () => {
+  const longSections = [buildSection({ lines: Array(60).fill(lines[0]) })];
+  renderTranslated(<ChartView sections={longSections} role="guitar" width={600} />);
+  expect(screen.getAllByText('D/F#')).toHaveLength(60);
+});
+
 test('vocals see dimmed chords', () => {
   renderChart('vocals');
   expect(screen.getByText('G')).toHaveStyle({ color: colors.textTertiary });

@@ -10,7 +10,7 @@ const MAX_BALANCED_SHARE = 0.72;
 const MIN_ROW_COUNT_TO_SPLIT_SECTION = 14;
 
 /** Returns the index after the last row that fits in a column starting at `startIndex`. */
-function findOverflowIndex(rows, startIndex, height) {
+export function findOverflowIndex(rows, startIndex, height) {
   let usedHeight = rows[startIndex].height;
   for (let index = startIndex + 1; index < rows.length; index += 1) {
     usedHeight += rows[index].marginTop + rows[index].height;

@@ -61,6 +61,8 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     justifyContent: 'center',
     height: 52,
+    maxWidth: 420,
+    marginLeft: 'auto',
     marginRight: SPACING.md,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.button,

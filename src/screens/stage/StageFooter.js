@@ -105,6 +105,7 @@ function ScaleStepper() {
       valueText={`${scale.toLocaleString(i18n.language)}×`}
       decrementLabel={t('chart.textSize.decrease')}
       incrementLabel={t('chart.textSize.increase')}
+      style={styles.stepper}
       onChange={(stageScale) => updateDeviceSettings({ stageScale })}
     />
   );
@@ -114,5 +115,6 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', height: 64, paddingRight: SPACING.xs },
   // The number overlaps the buttons' padding, which leaves a 360 pt screen room for the next song.
   pageNumber: { marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
-  center: { flex: 1, maxWidth: 320, marginLeft: 'auto' },
+  center: { flex: 1 },
+  stepper: { alignSelf: 'flex-end', width: '100%', maxWidth: 240 },
 });

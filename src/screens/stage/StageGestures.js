@@ -1,27 +1,19 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { useDeviceSettingsStore } from '../../contexts/StoresContext';
+import { useDeviceSettingsStore, useStores } from '../../contexts/StoresContext';
 import { getSwipeDirection } from '../../domain/stage/pageTurns';
 import { snapStageScale } from '../../domain/stage/stageScale';
 
 /** A touch that moves further than this, in points, is a swipe and not a tap. */
 const MAX_TAP_DISTANCE = 10;
 
-/** Over `children`, a swipe calls `onTurn(direction)`, a pinch rescales, and a tap exits unless locked. */
+/** A swipe calls `onTurn(direction)`, a pinch rescales, and a tap calls `onExit` unless locked. */
 export function StageGestures({ onTurn, onExit, children }) {
-  const stageScale = useDeviceSettingsStore((state) => state.stageScale);
+  const { deviceSettings } = useStores();
   const isLocked = useDeviceSettingsStore((state) => state.isStageLocked);
-  const updateDeviceSettings = useDeviceSettingsStore((state) => state.updateDeviceSettings);
-  const pinchStartScale = useSharedValue(stageScale);
 
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onStart(() => pinchStartScale.set(stageScale))
-    .onUpdate((event) => {
-      const snappedScale = snapStageScale(pinchStartScale.get() * event.scale);
-      if (snappedScale !== stageScale) updateDeviceSettings({ stageScale: snappedScale });
-    });
+  const pinch = useMemo(() => createPinchGesture(deviceSettings), [deviceSettings]);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
@@ -43,6 +35,21 @@ export function StageGestures({ onTurn, onExit, children }) {
       </View>
     </GestureDetector>
   );
+}
+
+function createPinchGesture(deviceSettingsStore) {
+  // The worklets compiler copies variables into each callback, so they share state in an object.
+  const pinch = { startScale: null };
+  return Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(() => {
+      pinch.startScale = deviceSettingsStore.getState().stageScale;
+    })
+    .onUpdate((event) => {
+      const { stageScale, updateDeviceSettings } = deviceSettingsStore.getState();
+      const snappedScale = snapStageScale(pinch.startScale * event.scale);
+      if (snappedScale !== stageScale) updateDeviceSettings({ stageScale: snappedScale });
+    });
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -18,11 +18,13 @@ export function StageHeader({ chart: { id, song, display }, banner, onExit }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [bannerSize, handleBannerLayout] = useLayoutSize();
-  const [bannerSpace, setBannerSpace] = useState({ chartId: null, height: 0 });
-  if (bannerSize && bannerSpace.chartId !== id) {
-    setBannerSpace({ chartId: id, height: bannerSize.height });
-  }
-  const isTitleCovered = bannerSize?.height > 0 && bannerSpace.height === 0;
+  const [reservedHeight, setReservedHeight] = useState(0);
+  const bannerRef = useRef(null);
+  const isTitleCovered = bannerSize?.height > 0 && reservedHeight === 0;
+
+  useLayoutEffect(() => {
+    bannerRef.current.measure((_x, _y, _width, height) => setReservedHeight(height ?? 0));
+  }, [id]);
 
   return (
     <View style={styles.header}>
@@ -35,7 +37,7 @@ export function StageHeader({ chart: { id, song, display }, banner, onExit }) {
         onPress={() => onExit()}
       />
       <View style={styles.fill}>
-        <View style={[styles.titleRow, { marginTop: bannerSpace.height }]}>
+        <View style={[styles.titleRow, { marginTop: reservedHeight }]}>
           <AppText
             role="heading"
             variant="rowTitle"
@@ -53,7 +55,7 @@ export function StageHeader({ chart: { id, song, display }, banner, onExit }) {
           <KeyBadge songKey={display.soundingKey} bpm={song.bpm} />
         </View>
         <View style={[styles.bannerLayer, isTitleCovered && styles.titleCover]}>
-          <View collapsable={false} onLayout={handleBannerLayout}>
+          <View ref={bannerRef} collapsable={false} onLayout={handleBannerLayout}>
             {banner}
           </View>
         </View>

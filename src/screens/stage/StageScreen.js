@@ -1,3 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SongNotFound } from '../song/SongNotFound';
 import { getEntryParams, useOpenedSong } from '../song/useOpenedSong';
@@ -6,6 +9,7 @@ import { StageView } from './StageView';
 export function StageScreen({ navigation, route }) {
   const { role, ...songParams } = route.params;
   const { song, setItem, setlistPosition } = useOpenedSong(songParams);
+  useHardwareBack(exitStage);
   const { previousEntry, nextEntry } = setlistPosition ?? {};
   const openEntry = (entry) => navigation.setParams(getEntryParams(entry));
 
@@ -33,5 +37,17 @@ export function StageScreen({ navigation, route }) {
       onPreviousSong={previousEntry && (() => openEntry(previousEntry))}
       onExit={exitStage}
     />
+  );
+}
+
+function useHardwareBack(onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
   );
 }

@@ -1,7 +1,6 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ChartPage } from '../../components/chart/ChartPage';
 import { EmptyChart } from '../../components/chart/EmptyChart';
@@ -46,7 +45,6 @@ export function StageView({
   });
   usePagePedal(({ direction }) => pageTurns.turnPage(direction));
   useKeepAwake();
-  useHardwareBack(onExit);
 
   return (
     <SafeAreaView testID="stage" style={styles.stage}>
@@ -78,20 +76,9 @@ function StatusBarHider() {
   return useIsFocused() && <StatusBar hidden />;
 }
 
-function useHardwareBack(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
-}
-
 const useStyles = createStylesHook((colors) => ({
   stage: { flex: 1, backgroundColor: colors.stageBackground },
   metronome: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  page: { flex: 1, marginHorizontal: SPACING.lg },
+  // The page itself takes the touches, because a pinch replaces the rows under the fingers.
+  page: { flex: 1, marginHorizontal: SPACING.lg, pointerEvents: 'box-only' },
 }));
