@@ -2,11 +2,12 @@ import { foldText } from '../text/foldText';
 
 /** A hyphen inside a word, as in "Jay-Jay", separates nothing. */
 const SEPARATOR_PATTERN = /\s-|-\s|\s\/\s|[–—]/;
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 /** Returns `text` folded and without punctuation. Text of symbols alone keeps them. */
 function normalizeName(text) {
   const foldedText = foldText(text);
-  return foldedText.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim() || foldedText;
+  return foldedText.match(WORD_PATTERN)?.join(' ') ?? foldedText;
 }
 
 /**

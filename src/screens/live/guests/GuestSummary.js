@@ -36,7 +36,11 @@ function RequestHistory({ requests }) {
     [requests, findLibrarySong],
   );
   const renderRow = (group) => (
-    <RequestRow group={group} status={t(`guests.requests.state.${group.state}`)} />
+    <RequestRow
+      group={group}
+      status={t(`guests.requests.state.${group.state}`)}
+      statusColor={group.state === 'accepted' ? 'success' : 'textTertiary'}
+    />
   );
   return (
     <>

@@ -18,6 +18,7 @@ export function LiveRequestRow({ group }) {
     <RequestRow
       group={group}
       status={status}
+      statusColor="accent"
       trailing={isLeader && <RequestControls group={group} />}
     />
   );

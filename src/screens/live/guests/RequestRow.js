@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { ListRow } from '../../../components/ListRow';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 
@@ -14,35 +13,47 @@ function formatGuestNames(guestNames) {
   return otherCount > 0 ? `${listedNames} +${otherCount}` : listedNames;
 }
 
-/** A group of `groupRequests`: its count, its title, `status` and who asked for it. */
-export function RequestRow({ group, status, trailing }) {
+/** A group of `groupRequests`. Its title is never truncated, because no other screen shows it. */
+export function RequestRow({ group, status, statusColor, trailing }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const count = group.requestIds.length;
+  const { title, requestIds, guestNames } = group;
+  const count = requestIds.length;
   return (
-    <ListRow
-      title={group.title}
-      subtitle={[status, formatGuestNames(group.guestNames)].filter(Boolean).join('\n')}
-      leading={
-        <View
-          accessible
-          role="img"
-          aria-label={t('guests.requests.count', { count })}
-          style={styles.badge}
-        >
-          <AppText variant="captionBold" color="textSecondary" isTabular isCentered>
-            ×{count}
+    <View style={styles.row}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('guests.requests.count', { count })}
+        style={styles.badge}
+      >
+        <AppText variant="captionBold" color="textSecondary" isTabular isCentered>
+          ×{count}
+        </AppText>
+      </View>
+      <View accessible style={styles.texts}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {Boolean(status) && (
+          <AppText variant="caption" color={statusColor}>
+            {status}
           </AppText>
-        </View>
-      }
-      trailing={trailing}
-    />
+        )}
+        {guestNames.length > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {formatGuestNames(guestNames)}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.md },
+  texts: { flex: 1 },
   badge: {
-    minWidth: 36,
+    minWidth: 34,
     padding: SPACING.xs,
     borderRadius: RADIUS.badge,
     backgroundColor: colors.surfaceElevated,

@@ -1,0 +1,48 @@
+import { countVotes, findOptionError, pollSchema, summarizePoll } from './polls';
+
+test('pollSchema trims the texts and drops blank extra options', () => {
+  expect(pollSchema.parse({ question: ' Encore? ', options: ['Yes ', ' ', 'No'] })).toEqual({
+    question: 'Encore?',
+    options: ['Yes', 'No'],
+  });
+});
+
+test.each([
+  ['a blank question', { question: ' ' }],
+  ['a question of 121 characters', { question: 'a'.repeat(121) }],
+  ['one filled option', { options: ['Yes', ''] }],
+  ['five options', { options: ['1', '2', '3', '4', '5'] }],
+])('pollSchema refuses %s', (_, overrides) => {
+  const poll = { question: 'Encore?', options: ['Yes', 'No'], ...overrides };
+  expect(pollSchema.safeParse(poll).success).toBe(false);
+});
+
+test.each([
+  ['required', ' '],
+  ['duplicate', 'ISKELE '],
+  ['tooLong', 'a'.repeat(201)],
+  [null, '🎸'.repeat(200)],
+])('findOptionError returns %s for the second option', (expectedReason, option) => {
+  expect(findOptionError(['İskele', option], 1)).toBe(expectedReason);
+});
+
+test('summarizePoll gives each option its share of the votes', () => {
+  const votes = [0, 2, 2, 2].map((optionIndex) => ({ optionIndex }));
+  expect(summarizePoll(['A', 'B', 'C'], countVotes(votes))).toEqual({
+    totalCount: 4,
+    results: [
+      { option: 'A', voteCount: 1, fraction: 0.25 },
+      { option: 'B', voteCount: 0, fraction: 0 },
+      { option: 'C', voteCount: 3, fraction: 0.75 },
+    ],
+    winner: { option: 'C', voteCount: 3, fraction: 0.75 },
+  });
+});
+
+test('a poll without votes has empty bars', () => {
+  expect(summarizePoll(['A', 'B'], {}).results).toMatchObject([{ fraction: 0 }, { fraction: 0 }]);
+});
+
+test('a tied poll has no winner', () => {
+  expect(summarizePoll(['A', 'B', 'C'], { 0: 2, 1: 2, 2: 1 }).winner).toBeNull();
+});

@@ -1,0 +1,30 @@
+import { buildSetItem } from '../../../tests/support/builders';
+import { getSongStatus } from './songStatus';
+
+const ITEMS = ['first', 'skipped', 'third', 'fourth', 'fifth'].map((songId) =>
+  buildSetItem({ id: `${songId}Item`, songId }),
+);
+const SESSION = {
+  currentItemId: 'thirdItem',
+  currentSongId: 'third',
+  playedItems: [
+    { itemId: 'firstItem', songId: 'first' },
+    { itemId: 'thirdItem', songId: 'third' },
+  ],
+};
+
+test.each([
+  ['first', 'played'],
+  ['skipped', 'unlisted'],
+  ['third', 'playing'],
+  ['fourth', 'next'],
+  ['fifth', 'upcoming'],
+  ['other', 'unlisted'],
+])('during the third song, the %s song is %s', (songId, expectedStatus) => {
+  expect(getSongStatus(SESSION, ITEMS, songId)).toBe(expectedStatus);
+});
+
+test('before the start, the first song is next', () => {
+  const readySession = { currentItemId: null, currentSongId: null, playedItems: [] };
+  expect(getSongStatus(readySession, ITEMS, 'first')).toBe('next');
+});
