@@ -161,13 +161,13 @@ describe('data on the device', () => {
   });
 
   test('deleting the account removes the user and their data', async () => {
-    const { client, members } = await startBand();
-    const [{ userId, password }] = members;
+    const { bandmate, members } = await startBand({ memberCount: 2 });
+    const { userId, password } = members[1];
 
-    await client.account.deleteAccount({ password, isBandDeletionConfirmed: true });
+    await bandmate.account.deleteAccount({ password, isBandDeletionConfirmed: false });
 
-    expect(client.account).toMatchObject({ status: 'signedOut', notice: null });
-    expect([...client.storage.items.keys()]).toEqual([]);
+    expect(bandmate.account).toMatchObject({ status: 'signedOut', notice: null });
+    expect([...bandmate.storage.items.keys()]).toEqual([]);
     await expect(adminAuth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });
 });
