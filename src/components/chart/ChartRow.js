@@ -82,7 +82,7 @@ const SegmentText = memo(function SegmentText({
       testID={`chart-${kind}`}
       style={[styles[kind], kind === 'heading' && { color: headingColor }, { marginTop, minWidth }]}
     >
-      {preserveSpaces(text)}
+      {preserveSpaces(kind === 'tablature' ? preventLigatures(text) : text)}
     </ChartText>
   );
 });
@@ -95,6 +95,11 @@ function getMinTextWidth({ chord, chordWidth, text }, metrics) {
   const minWidth = chordWidth + metrics.chordGap;
   const isWideEnough = measureText(text, metrics.lyric) > minWidth * MAX_WIDTH_OVERESTIMATE;
   return chord === null || isWideEnough ? 0 : minWidth;
+}
+
+/** JetBrains Mono draws "|-" and "---" as one sign. Its en dash is as wide and joins nothing. */
+function preventLigatures(text) {
+  return text.replaceAll('-', '\u2013');
 }
 
 function ChordOnlySegments({ row, metrics, styles }) {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useLibraryStore, usePreferencesStore } from '../../contexts/StoresContext';
+import { hasUntransposedTablature } from '../../domain/layout/chartDisplay';
 import { transposeSong } from '../../domain/song/transposeSong';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
 
 /** Returns whether `chart` has a personal transpose, and the functions that change or share it. */
-export function useTranspose({ song, setItem, display }) {
+export function useTranspose({ song, setItem, display, sections }) {
   const { t } = useTranslation();
   const { requestConfirmation, showToast } = useOverlays();
   const saveDocuments = useLibraryStore((state) => state.saveDocuments);
@@ -20,7 +21,9 @@ export function useTranspose({ song, setItem, display }) {
     const keys = { oldKey: song.key, newKey: content.key };
     const isConfirmed = await requestConfirmation({
       title: t('song.saveForBand.title', keys),
-      message: t('song.saveForBand.message', keys),
+      message: hasUntransposedTablature(sections, display)
+        ? t('song.saveForBand.tablatureMessage', keys)
+        : t('song.saveForBand.message', keys),
       confirmLabel: t('song.saveForBand.confirm'),
     });
     if (!isConfirmed) return;
