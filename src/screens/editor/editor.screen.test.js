@@ -9,8 +9,11 @@ import {
   pressRadio,
 } from '../../../tests/support/editorScreen';
 
-function dragChord(label, { x, y }, finalState = State.END) {
-  const destination = { absoluteX: 100 + x, absoluteY: 300 + y };
+/** A little more than the width of "Down " at the presets' font scale of 2. */
+const DRAG_DISTANCE = 120;
+
+function dragChordRight(label, finalState = State.END) {
+  const destination = { absoluteX: 100 + DRAG_DISTANCE, absoluteY: 300 };
   return act(async () =>
     fireGestureHandler(getByGestureTestId(label), [
       { state: State.BEGAN, absoluteX: 100, absoluteY: 300 },
@@ -22,13 +25,13 @@ function dragChord(label, { x, y }, finalState = State.END) {
 
 test('dragging a chord moves it to the word under the caret', async () => {
   await openSeededSong();
-  await dragChord('G on “Down”', { x: 60, y: 0 });
+  await dragChordRight('G on “Down”');
   expect(screen.getByLabelText('G on “along”')).toBeOnTheScreen();
 });
 
 test('a cancelled drag leaves the chord where it was', async () => {
   await openSeededSong();
-  await dragChord('G on “Down”', { x: 60, y: 0 }, State.CANCELLED);
+  await dragChordRight('G on “Down”', State.CANCELLED);
   expect(screen.getByLabelText('G on “Down”')).toBeOnTheScreen();
 });
 

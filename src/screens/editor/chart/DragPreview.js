@@ -6,6 +6,7 @@ import { getClusterStart } from '../../../domain/layout/measureText';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 
 const CALLOUT_WIDTH = 168;
+const CHORD_ONLY_CALLOUT_WIDTH = 96;
 /** The distance in points above the target row, which keeps the callout clear of the finger. */
 const CALLOUT_OFFSET = 76;
 const CONTEXT_LENGTH = 6;
@@ -14,7 +15,8 @@ const CONTEXT_LENGTH = 6;
 export function DragPreview({ line, drag, lineWidth }) {
   const styles = useStyles();
   const { chordIndex, position, rowY, caret } = drag;
-  const left = Math.max(0, Math.min(caret.x - CALLOUT_WIDTH / 2, lineWidth - CALLOUT_WIDTH));
+  const width = line.chordOnly ? CHORD_ONLY_CALLOUT_WIDTH : CALLOUT_WIDTH;
+  const left = Math.max(0, Math.min(caret.x - width / 2, lineWidth - width));
 
   function sliceText(start, end) {
     const { text } = line;
@@ -24,7 +26,7 @@ export function DragPreview({ line, drag, lineWidth }) {
   return (
     <>
       <View style={[styles.caret, { left: caret.x - 1, top: caret.y, height: caret.height }]} />
-      <View testID="drag-callout" style={[styles.callout, { left, top: rowY - CALLOUT_OFFSET }]}>
+      <View style={[styles.callout, { width, left, top: rowY - CALLOUT_OFFSET }]}>
         <CalloutText variant="subheading" color="chordText" isCentered>
           {line.chords[chordIndex].chord}
         </CalloutText>
@@ -52,7 +54,6 @@ const useStyles = createStylesHook((colors) => ({
   caret: { position: 'absolute', width: 2, backgroundColor: colors.accent, pointerEvents: 'none' },
   callout: {
     position: 'absolute',
-    width: CALLOUT_WIDTH,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input,
     borderWidth: 1,

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { ChartText, getFontStyle } from '../../../components/chart/ChartText';
 import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { RADIUS } from '../../../constants/theme';
 import { isChordToken } from '../../../domain/chords/parseChord';
 import { getWordAtOffset } from '../../../domain/layout/hitTest';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useChordGesture } from './useChordGesture';
 
-/** The target extends this far to each side of the chip, over the empty part of the chord row. */
+/** The target extends this far beside and above the chip. */
 const TARGET_MARGIN = 6;
+const CHIP_TOP_MARGIN = 3;
 
 function getChordLabel({ chord, word, isParseable }, t) {
   const name = word ? t('editor.line.chordOnWord', { chord, word }) : chord;
@@ -33,20 +34,31 @@ export function DraggableChord({
   const word = !line.chordOnly && getWordAtOffset(line.text, segment.startOffset)?.word;
   const label = getChordLabel({ chord, word, isParseable }, t);
   const gesture = useChordGesture({ testId: label, ...dragHandlers });
-  const frame = {
-    left: segment.x - TARGET_MARGIN,
-    top: segment.y,
-    height: line.chordOnly ? segment.rowHeight : metrics.chordRowHeight + SPACING.xs,
-  };
+  const chipHeight = metrics.chordRowHeight - CHIP_TOP_MARGIN;
+  const frame = line.chordOnly
+    ? { top: segment.y, height: segment.rowHeight }
+    : { top: segment.y - TARGET_MARGIN, height: metrics.chordRowHeight + TARGET_MARGIN };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={[styles.frame, frame, isDragged && styles.dragged]}>
-        <Touchable aria-label={label} style={styles.target} onPress={onPress}>
+      <View
+        collapsable={false}
+        style={[
+          styles.frame,
+          frame,
+          { left: segment.x - TARGET_MARGIN },
+          isDragged && styles.dragged,
+        ]}
+      >
+        <Touchable
+          aria-label={label}
+          style={[styles.target, line.chordOnly && styles.centered]}
+          onPress={onPress}
+        >
           <View
             style={[
               styles.chip,
-              { width: segment.chordWidth, height: metrics.chordRowHeight - SPACING.xs },
+              { width: segment.chordWidth, height: chipHeight },
               !isParseable && styles.unparseableChip,
               isSelected && styles.selectedChip,
             ]}
@@ -70,7 +82,8 @@ export function DraggableChord({
 const useStyles = createStylesHook((colors) => ({
   frame: { position: 'absolute' },
   dragged: { opacity: 0.35 },
-  target: { flex: 1, justifyContent: 'center', paddingHorizontal: TARGET_MARGIN },
+  target: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: TARGET_MARGIN },
+  centered: { justifyContent: 'center' },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

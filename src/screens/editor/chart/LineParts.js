@@ -23,7 +23,7 @@ export function WordButton({ target, metrics, selectedOffset, onPress }) {
       style={[styles.positioned, frame, { height: rowHeight }]}
       onPress={onPress}
     >
-      {isSelected && <View style={[styles.highlight, { top: metrics.chordRowHeight + 1 }]} />}
+      {isSelected && <View style={[styles.highlight, { top: metrics.chordRowHeight + 3 }]} />}
       {parts.map((part, index) => (
         <ChartText
           key={index}
@@ -74,7 +74,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
+    bottom: 2,
     borderRadius: 5,
     backgroundColor: colors.primary,
   },
@@ -84,7 +84,7 @@ const useStyles = createStylesHook((colors) => ({
   addTarget: { position: 'absolute', width: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   addChip: {
     width: 36,
-    height: 26,
+    height: 25,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.badge,

@@ -13,21 +13,7 @@ import { TextArea } from '../TextArea';
 /** Edits the lyrics of `section`. Each keystroke goes into the draft, so closing loses nothing. */
 export function LyricsSheet({ store, section, closeSheet }) {
   const { t } = useTranslation();
-  const mergeKey = useId();
-  const [edit, setEdit] = useState(() => startLyricsEdit(section.lines));
-  const [isTooLong, setIsTooLong] = useState(false);
   const title = getSectionName(section, t) || t('editor.lyrics.label');
-
-  function handleChange(text) {
-    setIsTooLong(text.length > MAX_CHART_LENGTH);
-    if (text.length > MAX_CHART_LENGTH) return;
-    const nextEdit = changeLyrics(edit, text);
-    setEdit(nextEdit);
-    const { lines } = nextEdit;
-    const { editSections } = store.getState();
-    editSections((sections) => updateSection(sections, section.id, { lines }), mergeKey);
-  }
-
   return (
     <Sheet isFullHeight label={title}>
       {/* Done shares the title's row, to leave room above the keyboard of a phone in landscape. */}
@@ -37,17 +23,38 @@ export function LyricsSheet({ store, section, closeSheet }) {
         </AppText>
         <Button size="small" label={t('common.done')} onPress={() => closeSheet()} />
       </View>
-      <TextArea
-        autoFocus
-        label={t('editor.lyrics.label')}
-        placeholder={t('editor.lyrics.placeholder')}
-        hint={t('editor.lyrics.hint')}
-        error={isTooLong ? t('errors.tooLong') : null}
-        value={edit.lyrics}
-        inputStyle={styles.input}
-        onChangeText={handleChange}
-      />
+      <LyricsField store={store} section={section} />
     </Sheet>
+  );
+}
+
+function LyricsField({ store, section }) {
+  const { t } = useTranslation();
+  const mergeKey = useId();
+  const [edit, setEdit] = useState(() => startLyricsEdit(section.lines));
+  const [isTooLong, setIsTooLong] = useState(false);
+  const { editSections } = store.getState();
+
+  function handleChange(text) {
+    setIsTooLong(text.length > MAX_CHART_LENGTH);
+    if (text.length > MAX_CHART_LENGTH) return;
+    const nextEdit = changeLyrics(edit, text);
+    const { lines } = nextEdit;
+    setEdit(nextEdit);
+    editSections((sections) => updateSection(sections, section.id, { lines }), mergeKey);
+  }
+
+  return (
+    <TextArea
+      autoFocus
+      label={t('editor.lyrics.label')}
+      placeholder={t('editor.lyrics.placeholder')}
+      hint={t('editor.lyrics.hint')}
+      error={isTooLong ? t('errors.tooLong') : null}
+      value={edit.lyrics}
+      inputStyle={styles.input}
+      onChangeText={handleChange}
+    />
   );
 }
 

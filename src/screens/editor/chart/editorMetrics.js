@@ -4,8 +4,8 @@ import { CHART_FONT_SIZE, createChartMetrics } from '../../../domain/layout/char
 export const CARD_PADDING = 14;
 
 const CHORD_PADDING = 6;
-const CHORD_ROW_HEIGHT = 30;
-const LYRIC_ROW_HEIGHT = 28;
+const CHORD_ROW_HEIGHT = 28;
+const LYRIC_ROW_HEIGHT = 31;
 
 /** Returns the chart metrics for rows that a thumb can tap, at the system's `fontScale`. */
 export function createEditorMetrics(fontScale) {
