@@ -88,8 +88,8 @@ const SegmentText = memo(function SegmentText({
 });
 
 /**
- * Returns the width that keeps the next chord clear of the chord of `segment`. It is 0 for text that
- * is far wider than that, so a transpose leaves the props of most lyrics unchanged.
+ * Returns the width that keeps the next chord clear of the chord of `segment`. It is 0 for text
+ * that is far wider than that, so a transpose leaves the props of most lyrics unchanged.
  */
 function getMinTextWidth({ chord, chordWidth, text }, metrics) {
   const minWidth = chordWidth + metrics.chordGap;

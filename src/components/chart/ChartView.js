@@ -14,8 +14,8 @@ import { ChartPage } from './ChartPage';
 const MIN_COLUMN_WIDTH_EM = 20;
 
 /**
- * The whole chart of `sections`, from `prepareSections`, for a scrolling parent. It uses two columns
- * where `width` allows unless `isSingleColumn`, and draws nothing until `width` is known.
+ * The whole chart of `sections`, from `prepareSections`, for a scrolling parent. It uses two
+ * columns where `width` allows unless `isSingleColumn`, and draws nothing until `width` is known.
  */
 export function ChartView({
   sections,
@@ -45,8 +45,9 @@ export function ChartView({
 }
 
 /**
- * Returns the columns of `layout`, whose first screenful updates at once and whose other rows follow
- * in a background render. So a long chart opens and transposes nearly as fast as a short one.
+ * Returns the columns of `layout`, whose first screenful updates at once and whose other rows
+ * follow in a background render. So a long chart opens and transposes nearly as fast as a short
+ * one.
  */
 function useDeferredColumns(layout) {
   const { height } = useWindowDimensions();

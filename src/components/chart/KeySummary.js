@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { AppText } from '../AppText';
 
-/** The capo and keys of `display` beside the controls `children`. With neither, it draws nothing. */
+/**
+ * The capo and keys of `display` beside the controls `children`. With neither, it draws nothing.
+ */
 export function KeySummary({ display: { capo, soundingKey, shapeKey }, children }) {
   const { t } = useTranslation();
   if (capo === 0 && !children) return null;

@@ -8,7 +8,7 @@ export function getSectionName(section, t) {
 }
 
 /** Returns "×2" for a section that is played twice, and "" for one that is played once. */
-export function getRepeatMark(section) {
+function getRepeatMark(section) {
   return section.repeat > 1 ? `×${section.repeat}` : '';
 }
 

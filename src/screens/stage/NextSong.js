@@ -16,7 +16,9 @@ export function NextSongPreview({ nextSong }) {
   );
 }
 
-/** Says where one more turn in `direction` leads. Without `canAdvance`, it only names `nextSong`. */
+/**
+ * Says where one more turn in `direction` leads. Without `canAdvance`, it only names `nextSong`.
+ */
 export function SongAnnouncement({ direction, nextSong, canAdvance }) {
   const { t } = useTranslation();
   const styles = useStyles();
