@@ -45,12 +45,12 @@ div:has(> input[role='switch']) {
   height: 28px !important;
 }
 
-div:has(> input[role='switch']) > div:first-child {
+div:first-child:has(+ div + input[role='switch']) {
   height: 100%;
   border-radius: 14px !important;
 }
 
-div:has(> input[role='switch']) > div:nth-child(2) {
+div:has(+ input[role='switch']) {
   top: 3px;
   left: 3px;
   width: 22px !important;
@@ -59,7 +59,7 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
 
-div:has(> input[role='switch']:checked) > div:nth-child(2) {
+div:has(+ input[role='switch']:checked) {
   left: 23px;
 }
 
