@@ -169,10 +169,12 @@ test('a former leader loses the controls and is told why', async () => {
 test('any member replaces a session that has been idle for 30 minutes', async () => {
   await renderBand(MEMBER_INDEX, buildPosition('a', { updatedAt: getPastTime(31) }));
   fireEvent.press(screen.getByLabelText('Live'));
+  await screen.findByText(/^Each show you play/);
 
   await pressButton('Start a new show');
   await pressButton(/Rehearsal/);
   await pressButton('End it and go live');
+  await screen.findByText('1 song · 0 min', { exact: false, includeHiddenElements: true });
 
   expect(await screen.findByRole('button', { name: 'Start show' })).toBeOnTheScreen();
 });
