@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { countVotes } from '../domain/guests/polls';
-import { createGuestListeners } from '../lib/firebase/guests';
+import { createGuestApi } from '../lib/firebase/guests';
+import { startVoteCounter } from './guestVoteCounter';
 
-/** A burst of votes or requests renders at most once in this interval. */
+/** A burst of requests or tips renders at most once in this interval. */
 const PUBLISH_INTERVAL_MS = 100;
 const COLLECTION_NAMES = ['requests', 'polls', 'tips'];
 
@@ -11,17 +11,16 @@ const EMPTY_GUEST_DATA = {
   requests: null,
   polls: null,
   tips: null,
-  /** The `countVotes` result of each poll that `subscribeToVotes` has followed. */
+  /** The votes per option of each poll that `subscribeToVotes` has followed. */
   voteCountsByPollId: {},
-  /** A listener has failed and is about to resubscribe. */
-  hasListenerError: false,
+  /** A read has failed and is being retried. */
+  hasReadError: false,
 };
 
 /** The requests, polls and tips of the session `scope` (`{ bandId, sessionId }`). */
 export function createGuestStore(firebase, scope) {
-  const listeners = createGuestListeners(firebase, scope, () =>
-    scheduleUpdate({ hasListenerError: true }),
-  );
+  const handleError = () => scheduleUpdate({ hasReadError: true });
+  const api = createGuestApi(firebase, scope, handleError);
   let guestData = EMPTY_GUEST_DATA;
   let publishTimer = null;
   let referenceCount = 0;
@@ -38,23 +37,18 @@ export function createGuestStore(firebase, scope) {
     publishTimer ??= setTimeout(publishData, PUBLISH_INTERVAL_MS);
   }
 
-  function createSnapshotHandler(getChanges) {
-    return (documents, { fromCache }) => {
-      // A cached snapshot can be empty or partial, which would read as "no requests".
-      if (!fromCache) scheduleUpdate({ ...getChanges(documents), hasListenerError: false });
-    };
-  }
-
   function subscribeToCollection(collectionName) {
-    const handleDocuments = createSnapshotHandler((documents) => ({ [collectionName]: documents }));
-    return listeners.subscribeToCollection(collectionName, handleDocuments);
+    return api.subscribeToCollection(collectionName, (documents) =>
+      scheduleUpdate({ [collectionName]: documents, hasReadError: false }),
+    );
   }
 
-  function subscribeToVotes(pollId) {
-    const handleVotes = createSnapshotHandler((votes) => ({
-      voteCountsByPollId: { ...guestData.voteCountsByPollId, [pollId]: countVotes(votes) },
-    }));
-    return listeners.subscribeToVotes(pollId, handleVotes);
+  function subscribeToVotes(poll) {
+    function handleCounts(voteCounts) {
+      const voteCountsByPollId = { ...guestData.voteCountsByPollId, [poll.id]: voteCounts };
+      scheduleUpdate({ voteCountsByPollId, hasReadError: false });
+    }
+    return startVoteCounter(api, poll, { onCounts: handleCounts, onError: handleError });
   }
 
   function releaseListeners() {

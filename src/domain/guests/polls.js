@@ -38,21 +38,11 @@ export const pollSchema = z.object({
     .transform(listFilledOptions),
 });
 
-/** @example countVotes([{ optionIndex: 1 }, { optionIndex: 1 }]) // { 1: 2 } */
-export function countVotes(votes) {
-  const countsByIndex = {};
-  for (const { optionIndex } of votes) {
-    countsByIndex[optionIndex] = (countsByIndex[optionIndex] ?? 0) + 1;
-  }
-  return countsByIndex;
-}
-
 /**
- * Returns `{ totalCount, results, winner }` from a `countVotes` result. Each of `results` is
+ * Returns `{ totalCount, results, winner }` from the votes per option. Each of `results` is
  * `{ option, voteCount, fraction }`. `winner` is the one with the most votes, or null on a tie.
  */
-export function summarizePoll(options, countsByIndex) {
-  const voteCounts = options.map((_, index) => countsByIndex[index] ?? 0);
+export function summarizePoll(options, voteCounts = options.map(() => 0)) {
   const totalCount = voteCounts.reduce((sum, voteCount) => sum + voteCount, 0);
   const results = voteCounts.map((voteCount, index) => ({
     option: options[index],

@@ -1,22 +1,42 @@
-// The writes join the leader's Firestore Lite transaction. The listeners need the full SDK.
-import { collection, orderBy, query } from 'firebase/firestore';
-import { doc, serverTimestamp } from 'firebase/firestore/lite';
+// Counts and the leader's transaction use Firestore Lite. The listeners need the full SDK.
+import * as fullSdk from 'firebase/firestore';
+import { collection, doc, getCount, query, serverTimestamp, where } from 'firebase/firestore/lite';
 import { subscribeToQuery } from './subscriptions';
 
-/** Returns the listeners of one session's guest data. Each calls `onError` and resubscribes. */
-export function createGuestListeners({ firestore }, { bandId, sessionId }, onError) {
-  const getCollection = (...segments) =>
-    collection(firestore, 'bands', bandId, 'sessions', sessionId, ...segments);
+/** Returns the reads of one session's guest data. A failed listener calls `onError` and resumes. */
+export function createGuestApi({ firestore, firestoreLite }, { bandId, sessionId }, onError) {
+  const sessionPath = `bands/${bandId}/sessions/${sessionId}`;
+  const getVotesPath = (pollId) => `${sessionPath}/polls/${pollId}/votes`;
+
+  function subscribeToPath(path, constraints, onDocuments) {
+    const pathQuery = fullSdk.query(fullSdk.collection(firestore, path), ...constraints);
+    function handleDocuments(documents, { fromCache }) {
+      // A cached snapshot can be empty or partial, which would read as "no requests".
+      if (!fromCache) onDocuments(documents);
+    }
+    return subscribeToQuery(pathQuery, handleDocuments, onError);
+  }
+
+  async function fetchVoteCount(pollId, optionIndex) {
+    const votes = collection(firestoreLite, getVotesPath(pollId));
+    const snapshot = await getCount(query(votes, where('optionIndex', '==', optionIndex)));
+    return snapshot.data().count;
+  }
 
   return {
     /** Follows "requests", "polls" or "tips", oldest first. */
     subscribeToCollection(collectionName, onDocuments) {
-      const orderedQuery = query(getCollection(collectionName), orderBy('createdAt'));
-      return subscribeToQuery(orderedQuery, onDocuments, onError);
+      const constraints = [fullSdk.orderBy('createdAt')];
+      return subscribeToPath(`${sessionPath}/${collectionName}`, constraints, onDocuments);
     },
 
-    subscribeToVotes: (pollId, onVotes) =>
-      subscribeToQuery(getCollection('polls', pollId, 'votes'), onVotes, onError),
+    subscribeToNewestVote(pollId, onChange) {
+      const constraints = [fullSdk.orderBy('createdAt', 'desc'), fullSdk.limit(1)];
+      return subscribeToPath(getVotesPath(pollId), constraints, onChange);
+    },
+
+    fetchVoteCounts: ({ id, options }) =>
+      Promise.all(options.map((_, optionIndex) => fetchVoteCount(id, optionIndex))),
   };
 }
 

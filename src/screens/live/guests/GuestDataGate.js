@@ -13,7 +13,7 @@ export function GuestDataGate({ sessionId, children }) {
   const { t } = useTranslation();
   const isOnline = useConnectionStore((state) => state.isOnline);
   const isLoaded = useGuestStore(sessionId, hasAllCollections);
-  const hasListenerError = useGuestStore(sessionId, (state) => state.hasListenerError);
+  const hasReadError = useGuestStore(sessionId, (state) => state.hasReadError);
 
   if (!isLoaded && !isOnline) {
     return (
@@ -27,7 +27,7 @@ export function GuestDataGate({ sessionId, children }) {
   }
   return (
     <>
-      {hasListenerError && (
+      {hasReadError && isOnline && (
         <Banner
           tone="error"
           icon="alert-circle-outline"

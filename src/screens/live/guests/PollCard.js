@@ -19,8 +19,8 @@ export function PollCard({ poll, status, renderAction }) {
   const { id, sessionId, question, options } = poll;
   const voteCounts = useGuestStore(sessionId, (state) => state.voteCountsByPollId[id]);
   const subscribeToVotes = useGuestStore(sessionId, (state) => state.subscribeToVotes);
-  useEffect(() => subscribeToVotes(id), [id, subscribeToVotes]);
-  const { totalCount, results, winner } = summarizePoll(options, voteCounts ?? {});
+  useEffect(() => subscribeToVotes(poll), [poll, subscribeToVotes]);
+  const { totalCount, results, winner } = summarizePoll(options, voteCounts);
   const total = voteCounts
     ? t('guests.poll.voteCount', { count: totalCount })
     : t('common.loading');
