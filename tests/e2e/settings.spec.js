@@ -1,4 +1,4 @@
-import { adminAuth } from '../../dev/seed/adminClients';
+import { adminAuth, adminFirestore } from '../../dev/seed/adminClients';
 import { seedBand, seedUser } from '../../dev/seed/seedDocuments';
 import {
   getButton,
@@ -10,6 +10,7 @@ import {
   signInToBand,
   submitSignIn,
 } from '../support/appDriver';
+import { buildSong } from '../support/builders';
 import { expect, test } from '../support/e2eTest';
 import { startFaultProxy } from '../support/faultProxy';
 
@@ -19,6 +20,21 @@ function tapRow(page, name) {
 
 function tapConfirmation(page, title, label) {
   return getButton(page.getByRole('dialog', { name: title, exact: true }), label).tap();
+}
+
+async function submitAccountDeletion(page, { password }) {
+  await tapRow(page, 'Delete account');
+  await getTextbox(page, 'Password').fill(password);
+  await getButton(page, 'Delete my account').tap();
+}
+
+/** Opens Settings as the only member of a band with one song. */
+async function openSettingsAsOnlyMember(page) {
+  const { bandId, members } = await seedBand({ songs: [buildSong()] });
+  await signInToBand(page, members[0]);
+  await openTab(page, 'Settings');
+  await getVisibleText(page, 'Just you so far. Invite the others.').waitFor();
+  return { user: members[0], bandReference: adminFirestore.doc(`bands/${bandId}`) };
 }
 
 test('settings follow the user to another device', async ({ page, openDevice }) => {
@@ -82,9 +98,7 @@ test('Sign out counts the unsent library and preference changes', async ({ page 
 });
 
 test('a confirmed sign-out returns to Sign in', async ({ page }) => {
-  const { members } = await seedBand();
-  await signInToBand(page, members[0]);
-  await openTab(page, 'Settings');
+  await openSettingsAsOnlyMember(page);
   await tapRow(page, 'Sign out');
   await tapConfirmation(page, 'Sign out?', 'Sign out');
 
@@ -95,9 +109,7 @@ test('a user without a band deletes their account', async ({ page }) => {
   const user = await seedUser();
   await openApp(page);
   await submitSignIn(page, user);
-  await getButton(page, 'Delete account').tap();
-  await getTextbox(page, 'Password').fill(user.password);
-  await getButton(page, 'Delete my account').tap();
+  await submitAccountDeletion(page, user);
   await getButton(page, 'Delete for good').tap();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
@@ -105,4 +117,24 @@ test('a user without a band deletes their account', async ({ page }) => {
     'code',
     'auth/user-not-found',
   );
+});
+
+test('the last member’s confirmed departure deletes the band', async ({ page }) => {
+  const { bandReference } = await openSettingsAsOnlyMember(page);
+  await tapRow(page, 'Leave band');
+  await getButton(page, 'Continue to deletion').tap();
+  await getButton(page, 'Leave and delete band').tap();
+
+  await expect(getButton(page, 'Create band')).toBeVisible();
+  await expect.poll(async () => (await bandReference.get()).exists).toBe(false);
+});
+
+test('deleting the last member’s account deletes the band', async ({ page }) => {
+  const { user, bandReference } = await openSettingsAsOnlyMember(page);
+  await submitAccountDeletion(page, user);
+  await getButton(page, 'Continue to deletion').tap();
+  await getButton(page, 'Delete band and account').tap();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  expect((await bandReference.get()).exists).toBe(false);
 });

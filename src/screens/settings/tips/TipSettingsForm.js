@@ -107,6 +107,7 @@ function TipFields({ form }) {
           label={t('settings.tips.currency')}
           options={CURRENCY_OPTIONS}
           value={form.values.currency}
+          style={styles.currencies}
           onChange={(currency) => form.setValue('currency', currency)}
         />
       </View>
@@ -142,4 +143,6 @@ function TipFields({ form }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
   field: { gap: 6 },
+  // Seven segments need a second row at a large system text size.
+  currencies: { flexWrap: 'wrap' },
 });
