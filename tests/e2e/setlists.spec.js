@@ -134,17 +134,27 @@ test('a song is dragged into another set', async ({ page }) => {
     .toEqual(['SET 1', 'Song 2', 'Break · 15 min', 'SET 2', 'Song 3', 'Song 1', 'Song 4']);
 });
 
-test('the list scrolls while a song is held at its lower edge', async ({ page }) => {
-  await openSetlist(page, buildSongs(16));
+test('a song held at the lower edge stays visible while the list scrolls to its end', async ({
+  page,
+}) => {
+  async function beforeRelease() {
+    await expect(getButton(page, 'Options for Song 45')).toBeInViewport();
+    await expect(getButton(page, 'Options for Song 15')).toBeInViewport();
+  }
+
+  await openSetlist(page, buildSongs(45));
   await getButton(page, 'Edit').tap();
-  await dragTouch(
-    page,
-    await getHandlePoint(page, 'Song 9'),
-    { x: HANDLE_X, y: 765 },
-    {
-      beforeRelease: () => expect(getButton(page, 'Options for Song 16')).toBeInViewport(),
-    },
-  );
+  await getButton(page, 'Options for Song 15').scrollIntoViewIfNeeded();
+  const lowerEdgePoint = { x: HANDLE_X, y: 765 };
+  await dragTouch(page, await getHandlePoint(page, 'Song 15'), lowerEdgePoint, { beforeRelease });
+});
+
+test('a long list scrolls to an appended set', async ({ page }) => {
+  await openSetlist(page, buildSongs(45));
+  await getButton(page, 'Edit').tap();
+  await getButton(page, 'Add a set').tap();
+
+  await expect(getVisibleText(page, 'No songs in this set yet')).toBeInViewport();
 });
 
 test.describe('west of Greenwich', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { Platform } from 'react-native';
 import { adminFirestore } from '../../../dev/seed/adminClients';
@@ -7,15 +7,8 @@ import { buildSetlist, buildSong } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/renderApp';
 import { seedLiveSession } from '../../../tests/support/seedLiveSession';
 
-/** Awaits the handler too, because a closing sheet resolves a promise. */
-function pressElement(element) {
-  return act(async () => {
-    fireEvent.press(element);
-  });
-}
-
-const pressLabel = (label) => pressElement(screen.getByLabelText(label));
-const pressText = (text) => pressElement(screen.getByText(text));
+const pressLabel = async (label) => userEvent.press(await screen.findByLabelText(label));
+const pressText = async (text) => userEvent.press(await screen.findByText(text));
 
 async function chooseOption(entryName, optionText) {
   await pressLabel(`Options for ${entryName}`);
@@ -25,13 +18,11 @@ async function chooseOption(entryName, optionText) {
 async function renderSetlist({ isLive = false, ...setlistFields } = {}) {
   const songs = [buildSong(), buildSong({ title: 'İskele', key: 'Dm' })];
   const band = await seedBand({ songs, setlists: [buildSetlist({ songs, ...setlistFields })] });
+  if (isLive) await seedLiveSession(band);
   const services = await renderApp({ user: band.members[0] });
   fireEvent.press(screen.getByLabelText('Setlists'));
   fireEvent.press(await screen.findByText('Friday at the Pier'));
-  if (isLive) {
-    await seedLiveSession(band);
-    await screen.findByLabelText('Open show');
-  }
+  if (isLive) await screen.findByLabelText('Open show');
   const reference = adminFirestore.doc(`bands/${band.bandId}/setlists/${band.setlists[0].id}`);
   const nextVersion = { version: 2, updatedAt: FieldValue.serverTimestamp() };
   return {
@@ -134,8 +125,10 @@ test('item 301 is refused', async () => {
 test('an edit that a bandmate saves while the editor is open becomes a conflict', async () => {
   const { editAsBandmate } = await renderEditor();
   await chooseOption('İskele', 'Split set here');
-  await editAsBandmate({ name: 'Saturday' });
-  await screen.findAllByText('Saturday', { includeHiddenElements: true });
+  await Promise.all([
+    editAsBandmate({ name: 'Saturday' }),
+    screen.findAllByText('Saturday', { includeHiddenElements: true }),
+  ]);
   await pressLabel('Save');
   expect(await screen.findByText('A bandmate changed this setlist too.')).toBeOnTheScreen();
 });

@@ -14,9 +14,19 @@ import { OptionsButton } from '../OptionsButton';
 import { DragHandle } from './DragHandle';
 import { createEntryMenu, getEntryName } from './entryMenus';
 
+/** A song's row shows no numbers here, so the songs that a split renumbers need no render. */
+function getVisibleFields(entry) {
+  if (entry.kind !== 'song') return entry;
+  const { item, song, position, isLastInSet } = entry;
+  return { item, song, isFirstInSet: position === 1, isLastInSet };
+}
+
 /** Every edit creates new entry objects, so they are compared by their fields. */
 function arePropsEqual(previous, next) {
-  return previous.actions === next.actions && shallow(previous.entry, next.entry);
+  return (
+    previous.actions === next.actions &&
+    shallow(getVisibleFields(previous.entry), getVisibleFields(next.entry))
+  );
 }
 
 /** A set heading, song or break with its edit controls. */
@@ -24,7 +34,7 @@ export const EditableEntry = memo(function EditableEntry({ entry, actions }) {
   const { t } = useTranslation();
   const { openMenu } = useOverlays();
   const name = getEntryName(entry, t);
-  const openEntryMenu = () => openMenu(createEntryMenu(entry, actions, t));
+  const openEntryMenu = () => openMenu(createEntryMenu(entry.id, actions, t));
   const optionsButton = <OptionsButton name={name} onPress={openEntryMenu} />;
   const rowProps = { entry, leading: <DragHandle />, trailing: optionsButton };
 

@@ -114,8 +114,10 @@ const OPTION_FACTORIES = {
   break: createBreakOptions,
 };
 
-/** Returns the `openMenu` props for `entry`. `actions` is the result of `createItemActions`. */
-export function createEntryMenu(entry, actions, t) {
-  const context = { entry, entries: actions.getEntries(), actions, t };
+/** Returns the `openMenu` props for `entryId`. `actions` is the result of `createItemActions`. */
+export function createEntryMenu(entryId, actions, t) {
+  const entries = actions.getEntries();
+  const entry = entries.find(({ id }) => id === entryId);
+  const context = { entry, entries, actions, t };
   return { title: getEntryName(entry, t), items: OPTION_FACTORIES[entry.kind](context) };
 }
