@@ -1,20 +1,32 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { seedBand } from '../../dev/seed/seedDocuments';
 import { buildSong } from './builders';
 import { renderApp } from './renderApp';
 
-export async function pressButton(label) {
-  const button = await screen.findByLabelText(label);
+function countClosingSheets() {
+  return screen.UNSAFE_queryAllByProps({ role: 'dialog' }).filter(isHiddenFromAccessibility).length;
+}
+
+/** Presses `element`, and waits out the exit animation of any sheet that this closes. */
+export async function pressElement(element) {
   await act(async () => {
-    fireEvent.press(button);
+    fireEvent.press(element);
   });
+  await waitFor(() => expect(countClosingSheets()).toBe(0));
+}
+
+export async function pressButton(label) {
+  await pressElement(await screen.findByLabelText(label));
 }
 
 export async function pressRadio(name) {
-  const radio = await screen.findByRole('radio', { name });
-  await act(async () => {
-    fireEvent.press(radio);
-  });
+  await pressElement(await screen.findByRole('radio', { name }));
 }
 
 /** Mounts the app with `renderOptions` and opens "River Road" in the Editor. */

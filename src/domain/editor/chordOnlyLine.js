@@ -55,7 +55,7 @@ export function convertToChordLine(line) {
   return replaceTokens(line, listTokens({ ...line, text: '' }));
 }
 
-/** Returns the chord-only `line` with the lyrics `text`, its chords spread evenly over the words. */
+/** Returns the chord-only `line` with the lyrics `text`, its chords spread over the words. */
 export function convertToLyricLine(line, text) {
   const words = listWords(text);
   const chords = line.chords.map(({ chord }, index) => ({

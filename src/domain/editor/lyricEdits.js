@@ -22,7 +22,7 @@ function findChangedRange(lines, texts) {
   };
 }
 
-/** Returns a line for each of `newTexts`: an old or deleted one with that text, or a rewritten one. */
+/** Returns for each of `newTexts` an old or deleted line with that text, or a rewritten one. */
 function resolveLines({ oldLines, newTexts }, deletedLines) {
   const unusedLines = [...oldLines, ...deletedLines];
   const matches = newTexts.map((text) => {
@@ -67,7 +67,8 @@ export function startLyricsEdit(lines) {
  * chord back. `deletedLines` holds the last deletion, so lines that are cut and pasted do too.
  */
 export function changeLyrics(state, lyrics) {
-  const texts = lyrics === '' ? [] : lyrics.split(/\r\n?|\n/);
+  // Text copied from a web page has no-break spaces, which would join its words into one target.
+  const texts = lyrics === '' ? [] : lyrics.replaceAll('\u00a0', ' ').split(/\r\n?|\n/);
   const isWithinLine = findChangedRange(state.baseLines, texts).oldLines.length <= 1;
   const baseLines = isWithinLine ? state.baseLines : state.lines;
   const range = findChangedRange(baseLines, texts);

@@ -99,6 +99,10 @@ test('first lyrics go below a chord-only line', () => {
   expect(replaceLyrics([CHORD_LINE], 'One')).toEqual([CHORD_LINE, buildLine('One')]);
 });
 
+test('a no-break space becomes a space', () => {
+  expect(replaceLyrics([], 'Carry\u00a0me')).toEqual([buildLine('Carry me')]);
+});
+
 test('an edited line keeps its note', () => {
   const [line] = replaceLyrics([buildLine('Carry me', {}, { note: 'x2' })], 'Oh carry me');
   expect(line.note).toBe('x2');

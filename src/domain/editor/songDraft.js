@@ -61,7 +61,7 @@ export function serializeDraft({ fields, sections }, baseVersion) {
   return { baseVersion, fields, sections: JSON.stringify(sections) };
 }
 
-/** Returns the `{ draft, baseVersion }` given to `serializeDraft`, or null if `value` is invalid. */
+/** Returns the `{ draft, baseVersion }` of `serializeDraft`, or null if `value` is invalid. */
 export function parseStoredDraft(value) {
   const { data } = storedDraftSchema.safeParse(value);
   if (!data) return null;

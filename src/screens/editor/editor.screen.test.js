@@ -6,6 +6,7 @@ import {
   openNewSong,
   openSeededSong,
   pressButton,
+  pressElement,
   pressRadio,
 } from '../../../tests/support/editorScreen';
 
@@ -100,7 +101,7 @@ test('Add section goes on to its lyrics, whose words then take chords', async ()
 test('a line that is marked chord-only keeps its chords', async () => {
   await openSeededSong();
   await pressButton(/^Line options/);
-  fireEvent.press(await screen.findByText('Make it chord-only'));
+  await pressElement(await screen.findByText('Make it chord-only'));
   expect(await screen.findByLabelText('Line options: G D/F#')).toBeOnTheScreen();
 });
 

@@ -5,7 +5,7 @@ import { findLine, replaceLine } from '../../domain/editor/sectionEdits';
 import { setField } from '../../domain/editor/songDraft';
 import { createHistory, recordEdit, redoEdit, undoEdit } from '../../domain/history/undoHistory';
 
-/** The state of one open Editor. Its sheets render outside the screen, so it is passed as a prop. */
+/** The state of one open Editor. Its sheets render outside the screen, so it is a prop. */
 export function createEditorStore({ savedDraft, initialDraft }) {
   return createStore((set, get) => {
     function editDraft(applyEdit, mergeKey) {
@@ -29,7 +29,7 @@ export function createEditorStore({ savedDraft, initialDraft }) {
     return {
       savedDraft,
       history: createHistory(initialDraft),
-      /** The picker's `{ sectionId, lineIndex, offset, chordIndex }`; a new chord's index is null. */
+      /** The picker's `{ sectionId, lineIndex, offset, chordIndex }`, null while it is closed. */
       selection: null,
       /** The names of the content fields that the last save refused. */
       invalidFields: [],

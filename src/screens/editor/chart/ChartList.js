@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../constants/theme';
 import { expandSectionReferences } from '../../../domain/chart/expandSections';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useDraft } from '../editorStore';
 import { useChordPicker } from '../picker/useChordPicker';
+import { ChartHint } from './ChartHint';
 import { createEditorMetrics } from './editorMetrics';
 import { LineRow } from './LineRow';
 import { SectionFooter } from './SectionFooter';
@@ -43,7 +42,6 @@ function listItems(sections) {
 
 /** The editable chart, between the elements `header` and `footer`. */
 export function ChartList({ store, listRef, header, footer }) {
-  const { t } = useTranslation();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [size, handleLayout] = useLayoutSize();
   const sections = useDraft(store, (draft) => draft.sections);
@@ -82,9 +80,7 @@ export function ChartList({ store, listRef, header, footer }) {
         ListFooterComponent={
           // The minimum height lets the last line scroll above the chord picker.
           <View style={[styles.footer, items.length > 0 && { minHeight: coveredHeight }]}>
-            <AppText variant="caption" color="textTertiary" isCentered>
-              {items.length > 0 ? t('editor.chartHint') : t('editor.emptyChart')}
-            </AppText>
+            <ChartHint hasSections={items.length > 0} />
             {footer}
           </View>
         }

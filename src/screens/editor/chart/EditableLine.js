@@ -27,9 +27,14 @@ function layoutEditableLine({ line, width, metrics }) {
   return { rows, segments: segments.slice(0, -1), words: [], spacer: segments.at(-1) };
 }
 
-/** Draws a line's words and chords as buttons. `onSelect` gets `{ offset, chordIndex, bottomY }`. */
+/**
+ * Draws a line's words and chords as buttons. `onSelect` gets `{ offset, chordIndex, bottomY }`,
+ * with a null `chordIndex` where there is no chord yet.
+ */
 export function EditableLine({ store, address, line, width, metrics, onSelect }) {
-  const [drag, setDrag] = useState(null);
+  const [lastDrag, setDrag] = useState(null);
+  // Another finger can tap Undo during a drag, which may remove the dragged chord.
+  const drag = lastDrag?.line === line ? lastDrag : null;
   const selection = useStore(store, ({ selection: current }) =>
     current?.sectionId === address.sectionId && current.lineIndex === address.lineIndex
       ? current
@@ -51,12 +56,12 @@ export function EditableLine({ store, address, line, width, metrics, onSelect })
 
   function locateDrop({ x, y, rowHeight, chordIndex }, translation) {
     const point = { x: x + translation.x, y: y + rowHeight / 2 + translation.y };
-    return { chordIndex, ...getDropTarget({ line, rows, metrics, chordIndex, ...point }) };
+    return { line, chordIndex, ...getDropTarget({ line, rows, metrics, chordIndex, ...point }) };
   }
 
   function previewDrop(segment, translation) {
     const target = locateDrop(segment, translation);
-    setDrag((current) => (current?.position === target.position ? current : target));
+    if (target.position !== drag?.position) setDrag(target);
   }
 
   function dropChord(segment, translation) {

@@ -19,7 +19,7 @@ export function LineMenuButton({ store, address, line, style, onAddChord }) {
   const lineText = line.chordOnly ? formatChordLine(line) : line.text.trim();
   const title = lineText || t('editor.line.empty');
 
-  /** Returns a menu item that asks for a text and replaces the line with `applyText(line, text)`. */
+  /** Returns a menu item that asks for text and sets the line to `applyText(line, text)`. */
   function createTextItem({ label, icon, applyText, ...inputProps }) {
     const onSubmit = (text) => editLine(address, (current) => applyText(current, text));
     const sheetProps = { title: label, maxLength: MAX_TYPED_LINE_LENGTH, onSubmit, ...inputProps };

@@ -115,6 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.input,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   remark: { flex: 1 },
 }));

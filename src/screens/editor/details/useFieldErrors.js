@@ -11,7 +11,7 @@ import { validateDraft } from '../../../domain/editor/songDraft';
 import { formatDuration } from '../../../domain/transfer/exportFields';
 import { useDraft } from '../editorStore';
 
-/** Returns a message for each content field that the last save refused and that is still invalid. */
+/** Returns a message for each field that the last save refused and that is still invalid. */
 export function useFieldErrors(store) {
   const { t } = useTranslation();
   const fields = useDraft(store, (draft) => draft.fields);
