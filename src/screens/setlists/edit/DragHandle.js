@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -9,6 +9,16 @@ import { useServices } from '../../../contexts/ServicesContext';
 /** Screen readers skip the handle, and use Move up and Move down in the entry's menu. */
 export function DragHandle() {
   const startDrag = useReorderableDrag();
+  // `startDrag` changes with the row's index. A stable wrapper keeps the gesture attached.
+  const startDragRef = useRef(startDrag);
+  useEffect(() => {
+    startDragRef.current = startDrag;
+  }, [startDrag]);
+  const handleTouch = useCallback(() => startDragRef.current(), []);
+  return <HandleTarget onTouch={handleTouch} />;
+}
+
+const HandleTarget = memo(function HandleTarget({ onTouch }) {
   const { haptics } = useServices();
   // A tap begins on touch and never activates during a move, so the list's pan tracks the drag.
   const touchGesture = useMemo(
@@ -17,9 +27,9 @@ export function DragHandle() {
         .runOnJS(true)
         .onBegin(() => {
           haptics.playLightImpact();
-          startDrag();
+          onTouch();
         }),
-    [haptics, startDrag],
+    [haptics, onTouch],
   );
 
   return (
@@ -29,7 +39,7 @@ export function DragHandle() {
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   handle: {
