@@ -47,6 +47,12 @@ test('Android does not lock the orientation', () => {
   expect(getAndroidApplication().activity[0].$['android:screenOrientation']).toBe('unspecified');
 });
 
+test('Android draws no focus highlight after a pedal press', () => {
+  const appTheme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  const item = appTheme.item.find(({ $ }) => $.name === 'android:defaultFocusHighlightEnabled');
+  expect(item._).toBe('false');
+});
+
 test('iOS declares no permission', () => {
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
 });

@@ -91,22 +91,22 @@
             transpoze ve kapo seçimin.
           </li>
           <li>
-            <b>Grubunla paylaşılanlar:</b> adın, enstrümanın ve rolün; grubun şarkıları, set
-            listeleri, konserleri ve bahşiş bilgileri.
+            <b>Grubunla paylaşılanlar:</b> adın, enstrümanın ve rolün; grubun şarkıları,
+            setlistleri, konserleri ve bahşiş bilgileri.
           </li>
           <li><b>Cihazında:</b> çevrimdışı kullanım için bir kopya. Çıkış yapınca silinir.</li>
           <li>
-            <b>Misafirlerin gördükleri:</b> misafir penceresi açıkken grubun adı, mekân, set ve
-            şarkı adları, sanatçılar ve oylamalar. Bahşiş açıksa ödeme bağlantısını, IBAN’ı ve alıcı
-            adını da görebilirler. Sözleri, akorları ve notları hiçbir zaman görmezler.
+            <b>Seyircilerin gördükleri:</b> seyirci sayfası açıkken grubun adı, mekân, set ve şarkı
+            adları, sanatçılar ve oylamalar. Bahşiş açıksa ödeme bağlantısını, IBAN’ı ve alıcı adını
+            da görebilirler. Sözleri, akorları ve notları hiçbir zaman görmezler.
           </li>
         </ul>
 
-        <h2>Misafirsen</h2>
+        <h2>Seyirciysen</h2>
         <ul>
           <li>
             <b>Gönderdiklerin:</b> isteklerin, yazdıysan adın, oyların ve her bahşişin tutarı,
-            referansı ve durumu. Grup bunları görür ve konserle birlikte saklar. Diğer misafirler
+            referansı ve durumu. Grup bunları görür ve konserle birlikte saklar. Diğer seyirciler
             yalnızca toplam oyları görür.
           </li>
           <li>
@@ -121,14 +121,14 @@
         <ul>
           <li>
             <b>Üyeler:</b> Ayarlar’da Hesabı sil’e dokun. Hesabın, profilin, ayarların, özel
-            notların ve üyeliğin silinir. Şarkılar ve set listeleri grupta kalır.
+            notların ve üyeliğin silinir. Şarkılar ve setlistler grupta kalır.
           </li>
           <li>
-            <b>Gruplar:</b> son üye ayrılınca grup, misafirlerin gönderdikleri dahil tüm verileriyle
+            <b>Gruplar:</b> son üye ayrılınca grup, seyircilerin gönderdikleri dahil tüm verileriyle
             silinir.
           </li>
           <li>
-            <b>Misafirler:</b> tarayıcında bu sitenin verilerini temizle. Kimlik silinir ve
+            <b>Seyirciler:</b> tarayıcında bu sitenin verilerini temizle. Kimlik silinir ve
             gönderdiklerinin tarayıcınla bağı kalmaz. Gönderdiklerin, grup silinene kadar grupta
             kalır.
           </li>

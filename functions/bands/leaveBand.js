@@ -66,7 +66,7 @@ function requireRemainingAdmin(otherMembers) {
 async function revokeBandAccess(transaction, bandSnapshot) {
   const sessionSnapshot = await findActiveSession(transaction, bandSnapshot);
   if (sessionSnapshot) {
-    endSession(transaction, sessionSnapshot);
+    await endSession(transaction, sessionSnapshot);
     transaction.update(bandSnapshot.ref, { activeSessionId: null });
   }
   transaction.delete(getInviteCodeReference(bandSnapshot.get('inviteCode')));

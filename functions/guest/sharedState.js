@@ -37,6 +37,14 @@ function formatSetlistItem(item, songsById, session) {
   return { kind, ...song, isCurrent, isPlayed };
 }
 
+/** As in the app, a song that follows a break starts a set even if no heading says so. */
+function addMissingSetHeadings(items) {
+  return items.flatMap((item, index) => {
+    const startsSet = item.kind === 'song' && (index === 0 || items[index - 1].kind === 'break');
+    return startsSet ? [{ kind: 'set', title: null }, item] : item;
+  });
+}
+
 async function getRunningOrder(guestWindow) {
   const { session } = guestWindow;
   const items = await getSetlistItems(guestWindow);
@@ -46,9 +54,10 @@ async function getRunningOrder(guestWindow) {
   );
   const songsById = await getSongTitles(guestWindow.bandReference, songIds);
   const currentSong = songsById.get(session.currentSongId) ?? null;
+  const publicItems = items.map((item) => formatSetlistItem(item, songsById, session));
   return {
     currentSong: session.state === 'playing' ? currentSong : null,
-    items: items.map((item) => formatSetlistItem(item, songsById, session)).filter(Boolean),
+    items: addMissingSetHeadings(publicItems.filter(Boolean)),
   };
 }
 

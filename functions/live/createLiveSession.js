@@ -27,7 +27,7 @@ export const createLiveSession = defineCallable(
           return { sessionId: activeSnapshot.id };
         }
         assertReplacementAllowed(activeSnapshot, replacedSessionId);
-        endSession(transaction, activeSnapshot);
+        await endSession(transaction, activeSnapshot);
       }
       const sessionId = createSession(transaction, { bandId, setlistSnapshot, leaderId: userId });
       transaction.update(bandSnapshot.ref, { activeSessionId: sessionId });

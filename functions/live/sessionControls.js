@@ -37,7 +37,7 @@ export const endLiveSession = defineCallable(
       const sessionSnapshot = await requireSession(transaction, { bandId, sessionId });
       assertLeaderOrAdmin(sessionSnapshot, membership);
       if (sessionSnapshot.get('state') !== 'ended') {
-        endSession(transaction, sessionSnapshot);
+        await endSession(transaction, sessionSnapshot);
         transaction.update(getBandReference(bandId), { activeSessionId: null });
       }
     }),

@@ -14,19 +14,30 @@ export async function findActiveSession(transaction, bandSnapshot) {
   return sessionId ? transaction.get(getSessionReference(bandSnapshot.id, sessionId)) : null;
 }
 
+async function hasTips(transaction, sessionSnapshot) {
+  const tips = await transaction.get(sessionSnapshot.ref.collection('tips').limit(1));
+  return !tips.empty;
+}
+
 /**
  * Ends a session, its guest window and its open poll. An abandoned session ends at its last
  * activity, so that idle hours do not count as playing time. The caller sets activeSessionId.
+ * It reads and then writes: call it before the transaction's other writes.
  */
-export function endSession(transaction, sessionSnapshot) {
+export async function endSession(transaction, sessionSnapshot) {
   const { activePollId, breakDurationMs, breakStartedAt, guestToken, updatedAt, version } =
     sessionSnapshot.data();
   const isAbandoned = isSessionReplaceable(getIdleInterval(sessionSnapshot));
   const endedAt = isAbandoned ? updatedAt : Timestamp.now();
   const runningBreakMs = breakStartedAt ? endedAt.toMillis() - breakStartedAt.toMillis() : 0;
+  // The app lists only started sessions, and admins must reach tips that came before the start.
+  const startedAt =
+    sessionSnapshot.get('startedAt') ??
+    ((await hasTips(transaction, sessionSnapshot)) ? endedAt : null);
 
   transaction.update(sessionSnapshot.ref, {
     state: 'ended',
+    startedAt,
     endedAt,
     breakStartedAt: null,
     breakDurationMs: breakDurationMs + runningBreakMs,

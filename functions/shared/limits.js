@@ -24,7 +24,8 @@ export const MAX_BREAK_MIN = 180;
 export const MAX_REQUEST_SONG_LENGTH = 80;
 export const MAX_GUEST_NAME_LENGTH = 30;
 export const MAX_POLL_QUESTION_LENGTH = 120;
-export const MAX_POLL_OPTION_LENGTH = MAX_TITLE_LENGTH;
+/** Fits any song title. */
+export const MAX_POLL_OPTION_LENGTH = 200;
 export const MIN_POLL_OPTION_COUNT = 2;
 export const MAX_POLL_OPTION_COUNT = 4;
 export const MIN_TIP_AMOUNT = 1;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const TIP_CURRENCIES = ['TRY', 'EUR', 'USD', 'GBP', 'CHF', 'CAD', 'AUD'];
 const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 
-export const MAX_PAYMENT_LINK_LENGTH = 500;
+const MAX_PAYMENT_LINK_LENGTH = 500;
 /** The longest beneficiary name that a SEPA transfer carries. */
 export const MAX_ACCOUNT_NAME_LENGTH = 70;
 

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAJOR_KEYS, MINOR_KEYS } from '../domain/chords/keys';
 import { Button } from './Button';
@@ -5,8 +6,17 @@ import { Label } from './Label';
 import { OptionGrid } from './OptionGrid';
 import { Sheet } from './overlays/Sheet';
 
-/** Closes with the chosen key, or with null from the optional `clearLabel` button. */
-export function KeyPickerSheet({ title, subtitle, selectedKey, clearLabel, closeSheet }) {
+const KEYS_BY_MODE = { major: MAJOR_KEYS, minor: MINOR_KEYS };
+
+/** Closes with a key of one of `modes`, or with null from the optional `clearLabel` button. */
+export function KeyPickerSheet({
+  title,
+  subtitle,
+  selectedKey,
+  modes = ['major', 'minor'],
+  clearLabel,
+  closeSheet,
+}) {
   const { t } = useTranslation();
   const gridProps = {
     color: 'chordText',
@@ -23,10 +33,12 @@ export function KeyPickerSheet({ title, subtitle, selectedKey, clearLabel, close
         )
       }
     >
-      <Label>{t('common.majorKeys')}</Label>
-      <OptionGrid options={MAJOR_KEYS} {...gridProps} />
-      <Label>{t('common.minorKeys')}</Label>
-      <OptionGrid options={MINOR_KEYS} {...gridProps} />
+      {modes.map((mode) => (
+        <Fragment key={mode}>
+          <Label>{t(`common.modes.${mode}`)}</Label>
+          <OptionGrid options={KEYS_BY_MODE[mode]} {...gridProps} />
+        </Fragment>
+      ))}
     </Sheet>
   );
 }

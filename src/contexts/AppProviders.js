@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -48,9 +49,11 @@ function ThemeProvider({ children }) {
   const themeName = usePreferencesStore((state) => state.profile.theme);
   const systemTheme = useColorScheme() === 'light' ? THEMES.light : THEMES.dark;
   const theme = themeName === 'system' ? systemTheme : THEMES[themeName];
+  const systemIconStyle = theme.isDark ? 'light' : 'dark';
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <StatusBar style={systemIconStyle} />
+      <NavigationBar style={systemIconStyle} />
       {children}
     </ThemeContext>
   );

@@ -1,7 +1,8 @@
 import 'intl-pluralrules';
 import 'dayjs/locale/tr';
 import { createInstance } from 'i18next';
-import { en, tr } from '../locales';
+import en from '../locales/en.json';
+import tr from '../locales/tr.json';
 
 /** Creates the i18next instance. An unsupported `language` falls back to English. */
 export function createI18n(language) {

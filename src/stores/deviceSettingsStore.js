@@ -9,6 +9,7 @@ const DEFAULT_DEVICE_SETTINGS = {
   areDiagramsVisible: true,
   librarySort: 'title',
   joinedSessionId: null,
+  dismissedInvalidIds: [],
 };
 
 /** Settings that belong to the device, whoever is signed in. */

@@ -30,7 +30,7 @@ export function createLiveSetlistEdits(context, { api, userId, writeSession }) {
       const { version } = await api.replaceSetlist(transaction, setlistId, (fields) => {
         const setlist = parseServerDocument('setlists', fields);
         if (setlist.isInvalid) {
-          throw createReasonError('invalidContent', `setlistId ${setlistId} is not valid`);
+          throw createReasonError('invalidInput', `setlistId ${setlistId} is not valid`);
         }
         const content = parseContent('setlists', getContent(setlist, session));
         const mutation = {

@@ -1,5 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { getPlayableItems, shouldKeepLocalPosition } from '../domain/live/position';
+import {
+  recordOfflineItem,
+  getPlayableItems,
+  shouldKeepLocalPosition,
+} from '../domain/live/position';
 import { reduceSession } from '../domain/live/reduceSession';
 import { resolveSetlist } from '../domain/setlist/resolveSetlist';
 import { createReasonError } from '../lib/firebase/errors';
@@ -24,7 +28,7 @@ const EMPTY_LIVE = {
   isListening: false,
   /** `dispatchAction` ignores calls for now. */
   isDispatching: false,
-  /** `{ itemId, isChosenOffline }` while this device shows another song than the session's. */
+  /** `{ itemId, isChosenOffline, offlineItems }` while this device shows its own song. */
   localPosition: null,
   /** The result of `loadStartedSessions`. */
   startedSessions: null,
@@ -69,7 +73,12 @@ export function createLiveStore(context) {
     try {
       await getScope().writeSession(({ session }) => {
         const nowMs = connectionStore.getState().getServerTimeMs();
-        return reduceSession(session, action, { items: getItems(session), nowMs });
+        const offlineItems = store.getState().localPosition?.offlineItems;
+        return reduceSession(
+          session,
+          { ...action, offlineItems },
+          { items: getItems(session), nowMs },
+        );
       });
       store.setState({ localPosition: null });
       await doubleTapEnd;
@@ -81,13 +90,14 @@ export function createLiveStore(context) {
   /** Shows the song item `itemId` on this device only, or with null the session's position. */
   function setLocalItem(itemId) {
     const { liveSession, isListening, localPosition } = store.getState();
-    const isChosenOffline =
-      !isListening ||
-      !connectionStore.getState().isOnline ||
-      Boolean(localPosition?.isChosenOffline);
+    const { isOnline, getServerTimeMs } = connectionStore.getState();
+    const isChosenOffline = !isListening || !isOnline || Boolean(localPosition?.isChosenOffline);
+    const offlineItems = isChosenOffline
+      ? recordOfflineItem(localPosition?.offlineItems ?? [], itemId, getServerTimeMs())
+      : [];
     const isLive =
       itemId === null || (liveSession?.state === 'playing' && itemId === liveSession.currentItemId);
-    store.setState({ localPosition: isLive ? null : { itemId, isChosenOffline } });
+    store.setState({ localPosition: isLive ? null : { itemId, isChosenOffline, offlineItems } });
   }
 
   async function createLiveSession({ setlistId, replacedSessionId = null }) {

@@ -1,6 +1,7 @@
 import { adminAuth, adminFirestore } from '../../dev/seed/adminClients';
 import { seedBand, seedUser } from '../../dev/seed/seedDocuments';
 import {
+  tapRow,
   getButton,
   getTextbox,
   getVisibleText,
@@ -13,10 +14,6 @@ import {
 import { buildSong } from '../support/builders';
 import { expect, test } from '../support/e2eTest';
 import { startFaultProxy } from '../support/faultProxy';
-
-function tapRow(page, name) {
-  return page.getByRole('button', { name }).tap();
-}
 
 function tapConfirmation(page, title, label) {
   return getButton(page.getByRole('dialog', { name: title, exact: true }), label).tap();

@@ -96,3 +96,13 @@ test('a setlist edit is in the next state', async () => {
 
   expect((await getSharedState(guestSession)).items).toMatchObject([{ title: 'Two Left Shoes' }]);
 });
+
+test('a song after a break starts a set', async () => {
+  const songs = [buildSong(), buildSong()];
+  const items = buildSetlist({ songs }).items.toSpliced(2, 0, buildSetItem({ kind: 'break' }));
+  const guestSession = await seedGuestSession({ songs, setlist: buildSetlist({ items }) });
+
+  const state = await getSharedState(guestSession);
+
+  expect(state.items.map(({ kind }) => kind)).toEqual(['set', 'song', 'break', 'set', 'song']);
+});

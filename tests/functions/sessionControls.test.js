@@ -83,6 +83,12 @@ describe('endLiveSession', () => {
     expect(await endSession(band)).toMatchObject({ state: 'ended', startedAt: null });
   });
 
+  test('counts a cancelled session that has a tip as started', async () => {
+    const band = await seedLiveBand({ state: 'ready' });
+    await adminFirestore.collection(`${band.sessionPath}/tips`).add({ status: 'pending' });
+    expect((await endSession(band)).startedAt).toBeInstanceOf(Timestamp);
+  });
+
   test('changes nothing when it is retried', async () => {
     const band = await seedLiveBand();
     const endedSession = await endSession(band);

@@ -1,6 +1,6 @@
 import { buildDemoLibrary } from '../../dev/seed/demoLibrary';
 import { seedBand } from '../../dev/seed/seedDocuments';
-import { getButton, getVisibleText, openTab, signInToBand } from '../support/appDriver';
+import { tapRow, getButton, getVisibleText, openTab, signInToBand } from '../support/appDriver';
 import { startFaultProxy } from '../support/faultProxy';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -10,10 +10,6 @@ const BANDMATES = [
   { displayName: 'Keyboard Player Who Also Sings Harmony', instrument: 'keys' },
   { displayName: 'Drummer', instrument: 'drums' },
 ];
-
-function tapRow(page, name) {
-  return page.getByRole('button', { name }).tap();
-}
 
 function tapSheetButton(page, name) {
   return getButton(page.getByRole('dialog'), name).tap();

@@ -77,7 +77,7 @@ defineScreenshots('song-states', async ({ page, t, profile, isTablet, captureScr
   // A tablet's Library closes the detail pane of a deleted song.
   if (isTablet) return;
   await updateSong({ deletedAt: FieldValue.serverTimestamp() });
-  await getVisibleText(page, t('song.notFound.title')).waitFor();
+  await getVisibleText(page, t('common.notFound.song.title')).waitFor();
   await captureScreen('not-found');
 });
 

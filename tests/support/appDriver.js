@@ -44,6 +44,11 @@ export function getVisibleText(scope, text) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
 
+/** Taps the row whose text contains `name`. */
+export function tapRow(page, name) {
+  return page.getByRole('button', { name }).tap();
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).tap();
 }

@@ -24,7 +24,8 @@ export async function callEndpoint(route, input) {
       method: input ? 'POST' : 'GET',
       headers: { 'Content-Type': 'application/json', 'X-Device-Id': deviceId },
       body: JSON.stringify(input),
-      signal: AbortSignal.timeout(CALL_TIMEOUT_MS),
+      // Safari 15 has no AbortSignal.timeout.
+      signal: AbortSignal.timeout?.(CALL_TIMEOUT_MS),
     });
     body = await response.json();
   } catch {

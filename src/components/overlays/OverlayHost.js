@@ -17,6 +17,7 @@ export function OverlayHost({ children }) {
       {sheets.map((sheet) => (
         <View
           key={sheet.id}
+          testID={sheet.isClosing ? 'closing-sheet' : 'sheet'}
           collapsable={false}
           aria-hidden={sheet !== topSheet}
           style={[styles.sheetLayer, sheet.isClosing && styles.closing]}

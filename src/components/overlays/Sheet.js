@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useStores } from '../../contexts/StoresContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { AppText } from '../AppText';
+import { NonDraggableArea } from './NonDraggableArea';
 
 const MAX_SHEET_WIDTH = 560;
 
@@ -32,6 +33,9 @@ export function Sheet({
   const { id, isClosing } = useContext(SheetEntryContext);
   const { closeSheet, removeSheet } = useStores().overlay.getState();
   const sheetRef = useRef(null);
+  // ActionSheet repositions itself only when its own frame changes. It calls onOpen at each layout
+  // of the window, so a padding that alternates there keeps it on screen after a rotation.
+  const [paddingTop, setPaddingTop] = useState(1);
 
   useEffect(() => {
     // ActionSheet only notices a keyboard that opens after it has mounted.
@@ -60,9 +64,10 @@ export function Sheet({
       drawUnderStatusBar={false}
       defaultOverlayOpacity={backdropOpacity}
       backdropProps={{ role: 'button', 'aria-label': t('common.close') }}
-      containerStyle={[styles.container, isFullHeight && styles.fullHeight]}
+      containerStyle={[styles.container, isFullHeight && styles.fullHeight, { paddingTop }]}
       indicatorStyle={styles.indicator}
       closeOnTouchBackdrop={!hasUnsavedInput}
+      onOpen={() => setPaddingTop((padding) => 1 - padding)}
       onBeforeClose={() => closeSheet(id)}
       onClose={() => removeSheet(id)}
     >
@@ -81,7 +86,7 @@ export function Sheet({
           </View>
         )}
         {isFullHeight ? (
-          <View style={[styles.fill, styles.content]}>{children}</View>
+          <NonDraggableArea style={[styles.fill, styles.content]}>{children}</NonDraggableArea>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

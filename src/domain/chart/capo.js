@@ -1,8 +1,7 @@
 import { findBestKey, inferKey } from '../chords/inferKey';
 import { transposeKey } from '../chords/keys';
+import { DEFAULT_KEY } from '../song/songSchema';
 import { transposeSections } from './transposeSections';
-
-const DEFAULT_KEY = 'C';
 
 /** Returns every chord of `sections` in playing order, repeated chords included. */
 export function listChords(sections) {

@@ -1,12 +1,18 @@
 import { MAX_CHART_LENGTH, MAX_TITLE_LENGTH } from '../../../functions/shared/limits';
 import { isChordToken } from '../chords/parseChord';
-import { songContentSchema } from '../song/songSchema';
+import { DEFAULT_TIME_SIG, songContentSchema } from '../song/songSchema';
 import { convertToSoundingPitch, listChords } from './capo';
 import { ConversionError } from './ConversionError';
 import { parseChart } from './parseChart';
 
 const DEFAULT_TITLE = 'Untitled';
-const DEFAULT_FIELDS = { artist: null, bpm: null, timeSig: '4/4', durationSec: null, notes: null };
+const DEFAULT_FIELDS = {
+  artist: null,
+  bpm: null,
+  timeSig: DEFAULT_TIME_SIG,
+  durationSec: null,
+  notes: null,
+};
 
 /** The parser checks each stated field, so only the size of the notes or the sections can fail. */
 function validateSong(song) {

@@ -1,4 +1,5 @@
-import { isChordToken, normalizeAccidentals } from '../chords/parseChord';
+import { isChordToken } from '../chords/parseChord';
+import { normalizeTypedChord } from './chordChoices';
 
 export const EMPTY_CHORD_LINE = { text: '', chordOnly: true, chords: [] };
 
@@ -41,12 +42,11 @@ export function formatChordLine(line) {
 /** The inverse of `formatChordLine`. An unparseable chord that `line` already has stays a chord. */
 export function replaceChordLine(line, typedText) {
   const knownChords = line.chords.map(({ chord }) => chord);
-  const tokens = listWords(normalizeAccidentals(typedText).replace(/:?\|+:?/g, ' $& ')).map(
-    ({ text }, index) => ({
-      text,
-      chordIndex: isChordToken(text) || knownChords.includes(text) ? index : null,
-    }),
-  );
+  const isChord = (text) => isChordToken(text) || knownChords.includes(text);
+  const tokens = listWords(typedText.replace(/:?\|+:?/g, ' $& '))
+    .flatMap(({ text }) => (isChord(normalizeTypedChord(text)) ? text : text.match(/[-,]|[^-,]+/g)))
+    .map(normalizeTypedChord)
+    .map((text, index) => ({ text, chordIndex: isChord(text) ? index : null }));
   return replaceTokens(line, tokens);
 }
 

@@ -29,3 +29,11 @@ test('convertToLyricLine spreads the chords over the words', () => {
     buildLine('Down the river road', { 0: 'G', 9: 'D' }),
   );
 });
+
+test.each(['G D/f# em', 'G-D/F#-Em', 'G, D/F#, Em'])(
+  'the typed line "%s" has three chords',
+  (typedText) => {
+    const { chords } = replaceChordLine(EMPTY_CHORD_LINE, typedText);
+    expect(chords.map(({ chord }) => chord)).toEqual(['G', 'D/F#', 'Em']);
+  },
+);

@@ -37,13 +37,18 @@ export function appendChart(draft, conversion, createId) {
   };
 }
 
-/** Replaces the sections of `draft`. The key and the capo describe the chords, so they follow. */
+/** Replaces the sections of `draft`. The key, capo and meter describe the chart, so they follow. */
 export function replaceChart({ fields }, conversion, createId) {
-  const { song } = conversion;
+  const { song, statedFields } = conversion;
+  const timeSig = statedFields.timeSig ?? fields.timeSig;
   const chartFields = hasKeyMismatch(fields, conversion)
     ? { key: song.key, capo: song.capo }
     : { capo: song.capo || fields.capo };
-  return appendChart({ fields: { ...fields, ...chartFields }, sections: [] }, conversion, createId);
+  return appendChart(
+    { fields: { ...fields, ...chartFields, timeSig }, sections: [] },
+    conversion,
+    createId,
+  );
 }
 
 /** Returns the start of `sections`, with at most `maxRowCount` headings and lines. */

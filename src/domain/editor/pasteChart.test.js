@@ -50,3 +50,7 @@ test('truncateSections counts headings and lines', () => {
     isTruncated: true,
   });
 });
+
+test('replacing takes a stated time signature', () => {
+  expect(replaceChart(DRAFT, convertChart(HEADER + CHART), randomUUID).fields.timeSig).toBe('7/8');
+});

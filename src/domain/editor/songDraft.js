@@ -5,11 +5,13 @@ import { listChords } from '../chart/capo';
 import { transposeSections } from '../chart/transposeSections';
 import { inferKey } from '../chords/inferKey';
 import { getKeyShift } from '../chords/keys';
-import { parseSections, songContentSchema } from '../song/songSchema';
+import {
+  DEFAULT_KEY,
+  DEFAULT_TIME_SIG,
+  parseSections,
+  songContentSchema,
+} from '../song/songSchema';
 import { formatDuration } from '../transfer/exportFields';
-
-const DEFAULT_KEY = 'C';
-export const DEFAULT_TIME_SIG = '4/4';
 
 export const EMPTY_DRAFT = {
   fields: {

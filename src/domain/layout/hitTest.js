@@ -35,18 +35,6 @@ export function getOffsetAtPoint({ line, rows, metrics, x, y }) {
 }
 
 /**
- * Returns the `{ lineIndex, offset }` at a point in `lines` (not empty), stacked `lineGap` apart.
- * `rowsByLine` holds the result of `layoutLine` for each line.
- */
-export function getPositionAtPoint({ lines, rowsByLine, metrics, x, y, lineGap = 0 }) {
-  const lineHeights = rowsByLine.map((rows) => getColumnHeight(rows) + lineGap);
-  const { index, localY } = findBoxAt(lineHeights, y);
-  const rows = rowsByLine[index];
-  const offset = getOffsetAtPoint({ line: lines[index], rows, metrics, x, y: localY });
-  return { lineIndex: index, offset };
-}
-
-/**
  * Returns `{ x, y, height, rowIndex }`: the left edge of the character at `offset` and the extent
  * of its text, measured from the top left of `rows`.
  */

@@ -20,16 +20,24 @@ export function isPlannedBreak(session) {
   return session.state === 'break' && session.currentSongId === null;
 }
 
+function listUnplayedItems(session, items) {
+  const lastPlayed = session.playedItems.findLast(
+    ({ itemId }) => findItemIndex(items, itemId) !== -1,
+  );
+  return items
+    .slice(findItemIndex(items, lastPlayed?.itemId) + 1)
+    .filter((item) => !isItemPlayed(session, item));
+}
+
 /**
  * Returns the song item after the current item, or null. Without a current item in `items`, as
- * before the start or after its removal, that is the first unplayed song.
+ * before the start or after its removal, that is the first unplayed song after the last played
+ * one, so that a song skipped earlier does not rewind the session.
  */
 export function findNextSongItem(session, items) {
   const currentIndex = findItemIndex(items, session.currentItemId);
   const candidates =
-    currentIndex === -1
-      ? items.filter((item) => !isItemPlayed(session, item))
-      : items.slice(currentIndex + 1);
+    currentIndex === -1 ? listUnplayedItems(session, items) : items.slice(currentIndex + 1);
   return candidates.find(isSongItem) ?? null;
 }
 
@@ -53,4 +61,15 @@ export function shouldKeepLocalPosition(localPosition, previous, session, items)
   const isAhead =
     findItemIndex(items, localPosition.itemId) > findItemIndex(items, session.currentItemId);
   return !hasMoved || (localPosition.isChosenOffline && isAhead);
+}
+
+/**
+ * Returns `offlineItems`, the `{ itemId, startedAtMs }` of each song shown while offline, after a
+ * move to `itemId`. A move back to one of them drops the later ones, which were only looked at.
+ */
+export function recordOfflineItem(offlineItems, itemId, startedAtMs) {
+  const index = offlineItems.findIndex((offlineItem) => offlineItem.itemId === itemId);
+  return index === -1
+    ? [...offlineItems, { itemId, startedAtMs }]
+    : offlineItems.slice(0, index + 1);
 }

@@ -1,5 +1,5 @@
 import { buildItems, buildPosition, UNPLANNED_BREAK } from '../../../tests/support/liveBuilders';
-import { shouldKeepLocalPosition } from './position';
+import { recordOfflineItem, shouldKeepLocalPosition } from './position';
 
 test.each([
   ['stays while the session does not move', 'd', false, UNPLANNED_BREAK, true],
@@ -14,4 +14,10 @@ test.each([
   expect(shouldKeepLocalPosition(localPosition, UNPLANNED_BREAK, session, buildItems())).toBe(
     isExpectedToStay,
   );
+});
+
+test('recordOfflineItem drops the items after one that is shown again', () => {
+  const offlineItems = recordOfflineItem(recordOfflineItem([], 'b', 10), 'c', 20);
+
+  expect(recordOfflineItem(offlineItems, 'b', 30)).toEqual([{ itemId: 'b', startedAtMs: 10 }]);
 });

@@ -15,6 +15,7 @@ function findSetEndIndex(items) {
 /**
  * Returns a copy of `items` with the song of `newItem` at `placement`, "next" or "endOfSet". If
  * the song is still to come, its item moves there with its key and note, and `newItem` is unused.
+ * If it was played or skipped, `newItem` takes that item's key and note.
  */
 export function queueSongItem(session, items, newItem, placement) {
   if (placement !== 'next' && placement !== 'endOfSet') {
@@ -28,7 +29,8 @@ export function queueSongItem(session, items, newItem, placement) {
   const offset = placement === 'next' ? 0 : findSetEndIndex(otherItems.slice(nextIndex));
   const index = nextIndex + offset;
   if (laterItem && items[index] === laterItem) return items;
+  const { key, note } = items.findLast((item) => item.songId === newItem.songId) ?? newItem;
   // A segue led into the song that followed at the old index.
-  const queuedItem = laterItem ? { ...laterItem, hasSegue: false } : newItem;
+  const queuedItem = { ...(laterItem ?? { ...newItem, key, note }), hasSegue: false };
   return [...otherItems.slice(0, index), queuedItem, ...otherItems.slice(index)];
 }

@@ -49,6 +49,12 @@ describe('an item with a key, a note and a segue', () => {
     expect(items[1]).toMatchObject({ key: 'A', note: 'Slow', hasSegue: false });
   });
 
+  test('gives its key and note to the new item of a skipped song', () => {
+    const items = queueSong(buildPosition('a'), 'song-x', 'next', [item, ...buildItems('a')]);
+
+    expect(items[2]).toMatchObject({ id: 'new', key: 'A', note: 'Slow' });
+  });
+
   test('keeps its segue when it is already next', () => {
     const items = queueSong(buildPosition('a'), 'song-x', 'next', [...buildItems('a'), item]);
 

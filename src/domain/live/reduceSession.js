@@ -29,10 +29,18 @@ function enterNextItem(session, { items, nowMs }) {
   return enterItem(session, findNextItem(session, items), nowMs);
 }
 
-function jumpToItem(session, { items, nowMs, itemId }) {
-  if (session.state === 'playing' && itemId === session.currentItemId) return null;
-  const songItem = items.find((item) => item.id === itemId && isSongItem(item));
-  return enterItem(session, songItem, nowMs);
+/** `offlineItems` are the songs that the leader played on the way, from `recordOfflineItem`. */
+function jumpToItem(session, { items, nowMs, itemId, offlineItems = [] }) {
+  const findSongItem = (id) => items.find((item) => item.id === id && isSongItem(item));
+  const isCurrent = session.state === 'playing' && itemId === session.currentItemId;
+  if (isCurrent || !findSongItem(itemId)) return null;
+
+  let patch = null;
+  for (const step of [...offlineItems, { itemId, startedAtMs: nowMs }]) {
+    patch =
+      enterItem({ ...session, ...patch }, findSongItem(step.itemId), step.startedAtMs) ?? patch;
+  }
+  return patch;
 }
 
 /** At the end of a set, Break means the break that is planned there. */
@@ -77,6 +85,6 @@ const TRANSITIONS = {
  *
  * @example reduceSession(playingSession, { type: 'break' }, { items, nowMs }) // { state: 'break' }
  */
-export function reduceSession(session, { type, itemId }, { items, nowMs }) {
-  return TRANSITIONS[session.state][type]?.(session, { items, nowMs, itemId }) ?? null;
+export function reduceSession(session, { type, ...parameters }, { items, nowMs }) {
+  return TRANSITIONS[session.state][type]?.(session, { items, nowMs, ...parameters }) ?? null;
 }

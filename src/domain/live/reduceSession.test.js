@@ -73,6 +73,14 @@ test.each([
     'b',
     'a c b',
   ],
+  [
+    'next after a removed item ignores an earlier skipped song',
+    buildPosition('a c z'),
+    'next',
+    'a b c d',
+    'd',
+    'a c z d',
+  ],
   ['break stays on the current song', buildPosition('a'), 'break', 'a b', 'a', 'a'],
   [
     'break at the end of a set enters the planned break',
@@ -153,6 +161,18 @@ test.each(['resume', 'previous', 'jump'])('%s adds the break to breakDurationMs'
   const session = { ...PLANNED_BREAK, breakDurationMs: 5000 };
 
   expect(reduceAction(session, type).breakDurationMs).toBe(65_000);
+});
+
+test('jump records the songs that were played offline, with their start times', () => {
+  const offlineItems = [
+    { itemId: 'b', startedAtMs: 10 },
+    { itemId: 'c', startedAtMs: 20 },
+  ];
+  const action = { type: 'jump', itemId: 'c', offlineItems };
+
+  const patch = reduceSession(READY_POSITION, action, { items: buildItems(), nowMs: NOW_MS });
+
+  expect(patch.playedItems).toMatchObject(offlineItems);
 });
 
 test('a clock behind breakStartedAt adds no negative duration', () => {

@@ -11,6 +11,8 @@ import {
   MIN_BPM,
 } from '../../../functions/shared/limits';
 
+export const DEFAULT_KEY = 'C';
+export const DEFAULT_TIME_SIG = '4/4';
 export const SECTION_TYPES = ['intro', 'verse', 'chorus', 'bridge', 'solo', 'outro', 'other'];
 
 const lineSchema = z.object({

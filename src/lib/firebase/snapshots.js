@@ -1,5 +1,5 @@
 /** Returns a copy of `fields` with each top-level Timestamp as whole epoch milliseconds. */
-export function convertTimestamps(fields) {
+function convertTimestamps(fields) {
   return Object.fromEntries(
     Object.entries(fields).map(([name, value]) => [
       name,

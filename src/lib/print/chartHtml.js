@@ -10,7 +10,7 @@ import { BREAK_COSTS, getColumnHeight, groupRowsBySection } from '../../domain/l
 
 /** 164 mm, which fits A4 and Letter with margins of up to 23 mm. */
 const CHART_WIDTH_PX = 620;
-const FONT_SIZE_PX = 15;
+export const FONT_SIZE_PX = 15;
 /** A taller section may span pages, so that it leaves no page mostly empty. */
 const MAX_UNBROKEN_SECTION_HEIGHT_PX = 450;
 

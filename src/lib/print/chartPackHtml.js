@@ -3,14 +3,12 @@ import { createChartMetrics } from '../../domain/layout/chartMetrics';
 import { layoutChart } from '../../domain/layout/layoutChart';
 import { parseSections } from '../../domain/song/songSchema';
 import { formatSetName, joinDetails } from '../formatting';
-import { CHART_CSS, renderChartHtml } from './chartHtml';
+import { CHART_CSS, FONT_SIZE_PX, renderChartHtml } from './chartHtml';
 import { renderText } from './markup';
 
 /** Two of these and their gap fit between the margins of A4, the narrower paper. */
 const COLUMN_WIDTH_PX = 335;
 const COLUMN_SCALES = [1, 0.94, 0.88];
-/** The size in which `renderChartHtml` sets lyrics. */
-const CHART_FONT_SIZE_PX = 15;
 
 export const CHART_PACK_CSS = `${CHART_CSS}
 .page + .page { break-before: page; }
@@ -25,7 +23,7 @@ export const CHART_PACK_CSS = `${CHART_CSS}
 
 /** Returns the largest scale at which no line wraps in a column, or undefined if there is none. */
 function findColumnScale(sections, role, t) {
-  const metrics = createChartMetrics({ fontSize: CHART_FONT_SIZE_PX, role });
+  const metrics = createChartMetrics({ fontSize: FONT_SIZE_PX, role });
   const countRows = (width) => layoutChart({ sections, width, metrics, t }).length;
   const unwrappedRowCount = countRows(Number.MAX_SAFE_INTEGER);
   return COLUMN_SCALES.find((scale) => countRows(COLUMN_WIDTH_PX / scale) === unwrappedRowCount);

@@ -47,5 +47,6 @@ ${css}
 </html>`;
   // iOS takes its margins from this option, and Android from the @page rule.
   const margins = { top: MARGIN_PT, right: MARGIN_PT, bottom: MARGIN_PT, left: MARGIN_PT };
-  return { html, width, height, margins };
+  // Without textZoom, Android scales the page's text by the system font size.
+  return { html, width, height, margins, textZoom: 100 };
 }

@@ -2,13 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildLine, buildSection, buildSong } from '../../../tests/support/builders';
-import {
-  openNewSong,
-  openSeededSong,
-  pressButton,
-  pressElement,
-  pressRadio,
-} from '../../../tests/support/editorScreen';
+import { openNewSong, openSeededSong } from '../../../tests/support/editorScreen';
+import { pressElement, pressLabel, pressRadio } from '../../../tests/support/screenDriver';
 
 /** A little more than the width of "Down " at the presets' font scale of 2. */
 const DRAG_DISTANCE = 120;
@@ -38,31 +33,31 @@ test('a cancelled drag leaves the chord where it was', async () => {
 
 test('a chord is built from its root, accidental, quality and bass', async () => {
   await openSeededSong();
-  await pressButton('river');
+  await pressLabel('river');
   await pressRadio('B');
-  await pressButton('Flat');
+  await pressLabel('Flat');
   await pressRadio('m7');
   await pressRadio('/ bass');
   await pressRadio('F');
-  await pressButton('Place Bbm7/F');
+  await pressLabel('Place Bbm7/F');
   expect(screen.getByLabelText('Bbm7/F on “river”')).toBeOnTheScreen();
 });
 
 test('Move right in the picker moves a chord by one character', async () => {
   const sections = [buildSection({ lines: [buildLine('a road', { 1: 'G' })] })];
   await openSeededSong({ song: buildSong({ sections }) });
-  await pressButton('G');
-  await pressButton('Move right');
-  await pressButton('Done');
+  await pressLabel('G');
+  await pressLabel('Move right');
+  await pressLabel('Done');
   expect(screen.getByLabelText('G on “road”')).toBeOnTheScreen();
 });
 
 test('Undo brings back a removed chord', async () => {
   await openSeededSong();
-  await pressButton('G on “Down”');
-  await pressButton('Remove chord');
+  await pressLabel('G on “Down”');
+  await pressLabel('Remove chord');
   expect(screen.queryByLabelText('G on “Down”')).toBeNull();
-  await pressButton('Undo');
+  await pressLabel('Undo');
   expect(screen.getByLabelText('G on “Down”')).toBeOnTheScreen();
 });
 
@@ -72,49 +67,57 @@ test.each([
 ])('changing the key to A with "%s" shows %s', async (answer, expectedLabel) => {
   await openSeededSong();
   fireEvent.press(screen.getByText('River Road'));
-  await pressButton('Key: G');
+  await pressLabel('Key: G');
   await pressRadio('A');
-  await pressButton(answer);
+  await pressLabel(answer);
   expect(screen.getByLabelText('Key: A')).toBeOnTheScreen();
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('the time signature can be 9/8', async () => {
   await openNewSong();
-  await pressButton('Time signature: 4/4');
+  await pressLabel('Time signature: 4/4');
   await pressRadio('9/8');
   expect(screen.getByLabelText('Time signature: 9/8')).toBeOnTheScreen();
 });
 
 test('Add section goes on to its lyrics, whose words then take chords', async () => {
   await openNewSong();
-  await pressButton('Add section');
+  await pressLabel('Add section');
   await pressRadio('Chorus');
-  await pressButton('Repeat more');
-  await pressButton('Add');
+  await pressLabel('Repeat more');
+  await pressLabel('Add');
   fireEvent.changeText(await screen.findByLabelText('Lyrics'), 'Carry me home');
-  await pressButton('Done');
+  await pressLabel('Done');
   expect(await screen.findByText('Chorus ×2')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'home' })).toBeOnTheScreen();
 });
 
 test('a line that is marked chord-only keeps its chords', async () => {
   await openSeededSong();
-  await pressButton(/^Line options/);
+  await pressLabel(/^Line options/);
   await pressElement(await screen.findByText('Make it chord-only'));
   expect(await screen.findByLabelText('Line options: G D/F#')).toBeOnTheScreen();
 });
 
 test('a denied clipboard opens the text field', async () => {
   await openNewSong({ clipboard: { readText: jest.fn().mockRejectedValue(new Error('denied')) } });
-  await pressButton('Paste');
+  await pressLabel('Paste');
   fireEvent.changeText(await screen.findByLabelText('Chords and lyrics'), '[G]Carry me home');
-  await pressButton('Use this chart');
+  await pressLabel('Use this chart');
   expect(await screen.findByLabelText('G on “Carry”')).toBeOnTheScreen();
 });
 
 test('the paste preview names a chord that will not transpose', async () => {
   await openNewSong({ clipboard: { readText: async () => 'G   C   Hm7\nCarry me home' } });
-  await pressButton('Paste');
+  await pressLabel('Paste');
   expect(await screen.findByText('Not recognised, and will not transpose: Hm7')).toBeOnTheScreen();
+});
+
+test('a paste into a song without a chart takes the pasted key', async () => {
+  const clipboard = { readText: async () => 'Key: A\n\nA   D   E\nCarry me home' };
+  await openSeededSong({ song: buildSong({ key: 'C', sections: [] }), clipboard });
+  await pressLabel('Paste');
+  await pressLabel('Use this chart');
+  expect(screen.getByText('A · 96')).toBeOnTheScreen();
 });

@@ -2,16 +2,12 @@ import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-nati
 import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { buildSetlist, buildSong } from '../../../tests/support/builders';
-import {
-  openNewSong,
-  openSeededSong,
-  openSongEditor,
-  pressButton,
-} from '../../../tests/support/editorScreen';
+import { openNewSong, openSeededSong, openSongEditor } from '../../../tests/support/editorScreen';
+import { pressLabel } from '../../../tests/support/screenDriver';
 
 async function removeFirstChord() {
-  await pressButton('G on “Down”');
-  await pressButton('Remove chord');
+  await pressLabel('G on “Down”');
+  await pressLabel('Remove chord');
 }
 
 function expectStoredFields(path, expectedFields) {
@@ -23,7 +19,7 @@ function expectStoredFields(path, expectedFields) {
 test('Save reports each invalid field', async () => {
   await openNewSong();
   fireEvent.changeText(screen.getByLabelText('BPM'), '301');
-  await pressButton('Save');
+  await pressLabel('Save');
   expect(screen.getByText('Give the song a title.')).toBeOnTheScreen();
   expect(screen.getByText('Enter 20 to 300.')).toBeOnTheScreen();
 });
@@ -31,15 +27,15 @@ test('Save reports each invalid field', async () => {
 test('a duplicate title warns and can still be saved', async () => {
   await openNewSong({ songs: [buildSong()] });
   fireEvent.changeText(screen.getByLabelText('Title'), 'river road');
-  await pressButton('Save');
-  await pressButton('Save anyway');
+  await pressLabel('Save');
+  await pressLabel('Save anyway');
   expect(await screen.findByRole('heading', { name: 'river road' })).toBeOnTheScreen();
 });
 
 test('leaving with unsaved changes asks first', async () => {
   await openSeededSong();
   await removeFirstChord();
-  await pressButton('Back');
+  await pressLabel('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
@@ -49,8 +45,8 @@ test('a draft is restored after a restart and can be discarded', async () => {
   cleanup();
   await openSongEditor({ user, storage });
   expect(screen.queryByLabelText('G on “Down”')).toBeNull();
-  await pressButton('Discard');
-  await pressButton('Discard changes');
+  await pressLabel('Discard');
+  await pressLabel('Discard changes');
   expect(await screen.findByLabelText('G on “Down”')).toBeOnTheScreen();
 });
 
@@ -63,9 +59,9 @@ test('a restored draft conflicts with an edit that a bandmate made meanwhile', a
     .update({ bpm: 120, version: 2, updatedBy: 'other', updatedAt: FieldValue.serverTimestamp() });
   await openSongEditor({ user, storage });
   await screen.findByText(/^A bandmate has changed this song/);
-  await pressButton('Save');
+  await pressLabel('Save');
   await screen.findByLabelText('Edit');
-  await pressButton('Back');
+  await pressLabel('Back');
   expect(await screen.findByLabelText('Changed by two people')).toBeOnTheScreen();
 });
 
@@ -80,10 +76,10 @@ test('a failed save is shown and can be repeated', async () => {
   const { storage, songPath } = await openSeededSong();
   await removeFirstChord();
   storage.isFull = true;
-  await pressButton('Save');
+  await pressLabel('Save');
   await screen.findByText(/^This could not be saved on your device/);
   storage.isFull = false;
-  await pressButton('Save');
+  await pressLabel('Save');
   await expectStoredFields(songPath, { version: 2, sections: expect.not.stringContaining('"G"') });
 });
 
@@ -91,7 +87,7 @@ test('saving a field leaves damaged sections as they are', async () => {
   const { songPath } = await openSeededSong({ song: { ...buildSong(), sections: '[{"id":' } });
   fireEvent.press(screen.getByText('River Road'));
   fireEvent.changeText(screen.getByLabelText('BPM'), '120');
-  await pressButton('Save');
+  await pressLabel('Save');
   await expectStoredFields(songPath, { bpm: 120, sections: '[{"id":' });
 });
 
@@ -101,17 +97,17 @@ describe('deleting a song that is in two setlists', () => {
 
   test('says how many they are', async () => {
     await openSeededSong({ song, setlists });
-    await pressButton('Delete song');
+    await pressLabel('Delete song');
     expect(await screen.findByText(/^It is in 2 setlists/)).toBeOnTheScreen();
   });
 
   test('can be undone, in the setlists too', async () => {
     const { bandId, songPath } = await openSeededSong({ song, setlists });
     const setlistPath = `bands/${bandId}/setlists/${setlists[0].id}`;
-    await pressButton('Delete song');
-    await pressButton('Delete');
+    await pressLabel('Delete song');
+    await pressLabel('Delete');
     await expectStoredFields(setlistPath, { items: [{ kind: 'set' }] });
-    await pressButton('Undo');
+    await pressLabel('Undo');
     await expectStoredFields(setlistPath, { items: [{ kind: 'set' }, { songId: song.id }] });
     await expectStoredFields(songPath, { deletedAt: null });
   });

@@ -60,7 +60,7 @@ export function LeaderControls({ view }) {
           size="small"
           icon="cafe-outline"
           label={t('setlists.break')}
-          disabled={isDisabled || !canSendAction('break')}
+          disabled={isDisabled || view.isLocal || !canSendAction('break')}
           style={styles.secondaryButton}
           onPress={() => sendAction({ type: 'break' })}
         />

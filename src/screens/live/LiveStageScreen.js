@@ -10,6 +10,7 @@ import { LeaderControls } from './LeaderControls';
 import { LiveHeader } from './LiveHeader';
 import { LiveNotice } from './LiveNotice';
 import { NoticeRow } from './layouts/NoticeRow';
+import { StandbyPedal } from './StandbyPedal';
 import { StandbyView } from './StandbyView';
 import { useLeaderActions } from './useLeaderActions';
 import { useLiveView } from './useLiveView';
@@ -36,6 +37,7 @@ function StageStandby({ view }) {
       <LiveHeader view={view} closeLabel={t('stage.exit')} />
       <StandbyView view={view} />
       <NoticeRow view={view} hasPager />
+      {view.isLeader && <StandbyPedal view={view} />}
       {view.isLeader && <LeaderControls view={view} />}
     </Screen>
   );
@@ -87,7 +89,9 @@ function useSongChangeProps(view) {
 
   if (!view.isLeader || view.isReconnecting) return localProps;
   if (view.isLocal) {
-    const onNextSong = nextEntry && (() => sendAction({ type: 'jump', itemId: nextEntry.id }));
+    // Before a break, the band first joins this song, so that the next turn enters the break.
+    const itemId = view.breakEntry ? view.shownEntry.id : nextEntry?.id;
+    const onNextSong = nextEntry && (() => sendAction({ type: 'jump', itemId }));
     return { ...localProps, onNextSong };
   }
   return {

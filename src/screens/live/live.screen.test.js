@@ -11,6 +11,7 @@ import {
   READY_POSITION,
 } from '../../../tests/support/liveBuilders';
 import { renderApp } from '../../../tests/support/renderApp';
+import { pressButton } from '../../../tests/support/screenDriver';
 import { seedLiveSession } from '../../../tests/support/seedLiveSession';
 import * as songChartModule from '../../components/chart/SongChart';
 
@@ -19,13 +20,6 @@ const LEADER_INDEX = 1;
 const MEMBER_INDEX = 2;
 
 const getPastTime = (minutes) => Timestamp.fromMillis(Date.now() - minutes * 60_000);
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
 
 function waitForSong(title) {
   return waitFor(() => expect(screen.getByTestId('live-song-title')).toHaveTextContent(title));
@@ -145,6 +139,23 @@ test('the end of the session closes Stage mode and releases every wake lock', as
 
   expect(services.keepAwake.acquireLock).toHaveBeenCalledTimes(2);
   expect(services.keepAwake.releaseLock).toHaveBeenCalledTimes(2);
+});
+
+test('two pedal presses resume from a break in Stage mode', async () => {
+  const { services } = await joinSession(LEADER_INDEX, {
+    ...PLANNED_BREAK,
+    breakStartedAt: Timestamp.now(),
+  });
+  await screen.findByRole('button', { name: 'Resume', disabled: false });
+  await screen.findAllByText('Çınar Altında');
+  await pressButton('Stage mode');
+  const pressPedal = () =>
+    act(async () => services.keyEvents.useKeyEventListener.mock.lastCall[0]({ key: 'PageDown' }));
+
+  await pressPedal();
+  await pressPedal();
+
+  expect(await screen.findByTestId('stage')).toHaveTextContent(/Çınar Altında/);
 });
 
 test('an admin takes over after a confirmation', async () => {

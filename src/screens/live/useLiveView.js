@@ -12,8 +12,8 @@ import { useRunningOrder } from '../setlists/useRunningOrder';
 const NO_ITEMS = [];
 
 /**
- * Returns the result of `resolveLiveView` with `session`, `runningOrder`, `isLeader`, `leaderName`
- * and `isReconnecting`, or null if the band has no live session.
+ * Returns the result of `resolveLiveView` with `session`, `runningOrder`, `isLeader`, `leaderName`,
+ * `hasConflict` and `isReconnecting`, or null if the band has no live session.
  */
 export function useLiveView() {
   const { userId } = useMembership();
@@ -22,8 +22,9 @@ export function useLiveView() {
   const isListening = useLiveStore((state) => state.isListening);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const songsById = useLibraryStore((state) => state.songsById);
-  const items = useLibraryStore((state) => state.setlistsById[session?.setlistId]?.items);
-  const runningOrder = useRunningOrder(items ?? NO_ITEMS);
+  const setlist = useLibraryStore((state) => state.setlistsById[session?.setlistId]);
+  const runningOrder = useRunningOrder(setlist?.items ?? NO_ITEMS);
+  const hasConflict = setlist?.syncState === 'conflict';
   const leaderName = useBandStore(
     (state) => state.members.find((member) => member.userId === session?.leaderId)?.displayName,
   );
@@ -35,9 +36,20 @@ export function useLiveView() {
         session,
         runningOrder,
         leaderName,
+        hasConflict,
         isLeader: session.leaderId === userId,
         isReconnecting: !isOnline || !isListening,
       },
-    [session, runningOrder, songsById, localItemId, leaderName, userId, isOnline, isListening],
+    [
+      session,
+      runningOrder,
+      songsById,
+      localItemId,
+      leaderName,
+      hasConflict,
+      userId,
+      isOnline,
+      isListening,
+    ],
   );
 }

@@ -1,6 +1,6 @@
+import { DocumentNotFound } from '../../components/DocumentNotFound';
 import { Screen } from '../../components/Screen';
 import { SetlistDetail } from './SetlistDetail';
-import { SetlistNotFound } from './SetlistNotFound';
 import { useSetlist } from './useSetlist';
 
 export function SetlistScreen({ navigation, route }) {
@@ -10,7 +10,7 @@ export function SetlistScreen({ navigation, route }) {
       {setlist ? (
         <SetlistDetail setlist={setlist} onDeleted={() => navigation.goBack()} />
       ) : (
-        <SetlistNotFound />
+        <DocumentNotFound documentType="setlist" />
       )}
     </Screen>
   );

@@ -1,14 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { Platform } from 'react-native';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSetlist, buildSong } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/renderApp';
+import { pressLabel, pressText } from '../../../tests/support/screenDriver';
 import { seedLiveSession } from '../../../tests/support/seedLiveSession';
-
-const pressLabel = async (label) => userEvent.press(await screen.findByLabelText(label));
-const pressText = async (text) => userEvent.press(await screen.findByText(text));
 
 async function chooseOption(entryName, optionText) {
   await pressLabel(`Options for ${entryName}`);
@@ -143,4 +141,19 @@ test('the leader saves a live setlist in the session’s transaction', async () 
     items: [{ kind: 'set' }, { key: 'A' }, { key: null }],
     recentMutationIds: [expect.stringMatching(/^2:live:/)],
   });
+});
+
+test('a save without changes writes nothing', async () => {
+  const { storage } = await renderEditor();
+  const writeSpy = jest.spyOn(storage, 'multiSet');
+  await pressLabel('Save');
+  await screen.findByLabelText('Go live');
+  expect(JSON.stringify(writeSpy.mock.calls)).not.toContain('/mutations/');
+});
+
+test('a major song is offered no minor key', async () => {
+  await renderEditor();
+  await chooseOption('River Road', 'Key for this gig');
+  await screen.findByRole('radio', { name: 'A' });
+  expect(screen.queryByRole('radio', { name: 'Am' })).not.toBeOnTheScreen();
 });

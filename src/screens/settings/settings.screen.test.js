@@ -3,6 +3,7 @@ import { adminFirestore } from '../../../dev/seed/adminClients';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSong } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/renderApp';
+import { pressText } from '../../../tests/support/screenDriver';
 
 const TIP_SETTINGS = {
   currency: 'GBP',
@@ -10,14 +11,6 @@ const TIP_SETTINGS = {
   iban: 'GB82WEST12345698765432',
   accountName: null,
 };
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  // The handler's promise is not returned, because it can wait for a confirmation.
-  await act(async () => {
-    fireEvent.press(element);
-  });
-}
 
 /** Reads inside `act`, because a sheet can finish closing meanwhile. */
 function readDocument(path) {

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChartScrollView } from '../../components/chart/ChartScrollView';
+import { DocumentNotFound } from '../../components/DocumentNotFound';
 import { useSongChart } from '../../hooks/useSongChart';
 import { AutoscrollBar } from './AutoscrollBar';
 import { ChartHeader } from './ChartHeader';
 import { ChordControls } from './ChordControls';
 import { SetlistPager } from './SetlistPager';
 import { SongHeader } from './SongHeader';
-import { SongNotFound } from './SongNotFound';
 import { SongToolbar } from './SongToolbar';
 import { TransposeBar } from './TransposeBar';
 import { useAutoscroll } from './useAutoscroll';
@@ -21,7 +21,8 @@ import { useTranspose } from './useTranspose';
 export function SongDetail({ songId, setlistId, itemId, hasBackButton }) {
   const navigation = useNavigation();
   const openedSong = useOpenedSong({ songId, setlistId, itemId });
-  if (!openedSong.song) return <SongNotFound hasBackButton={hasBackButton} />;
+  if (!openedSong.song)
+    return <DocumentNotFound documentType="song" hasBackButton={hasBackButton} />;
   return (
     <SongContent
       {...openedSong}

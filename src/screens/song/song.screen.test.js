@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSetItem, buildSetlist, buildSong } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/renderApp';
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import { pressButton } from '../../../tests/support/screenDriver';
 
 async function chooseMenuItem(name) {
   await pressButton('Song options');

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
+import { DocumentNotFound } from '../../components/DocumentNotFound';
 import { Screen } from '../../components/Screen';
-import { SongNotFound } from '../song/SongNotFound';
 import { getEntryParams, useOpenedSong } from '../song/useOpenedSong';
 import { StageView } from './StageView';
 
@@ -23,7 +23,7 @@ export function StageScreen({ navigation, route }) {
   if (!song) {
     return (
       <Screen>
-        <SongNotFound />
+        <DocumentNotFound documentType="song" />
       </Screen>
     );
   }

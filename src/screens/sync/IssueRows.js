@@ -47,7 +47,7 @@ export function InvalidDocumentRow({ issue }) {
   const { deviceSettings } = useStores();
 
   function dismissReport() {
-    const { dismissedInvalidIds = [], updateDeviceSettings } = deviceSettings.getState();
+    const { dismissedInvalidIds, updateDeviceSettings } = deviceSettings.getState();
     updateDeviceSettings({ dismissedInvalidIds: [...dismissedInvalidIds, issue.documentId] });
   }
 

@@ -4,6 +4,7 @@ import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSetItem, buildSetlist, buildSong } from '../../../tests/support/builders';
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { renderApp } from '../../../tests/support/renderApp';
+import { pressText } from '../../../tests/support/screenDriver';
 import { buildSyncStorage } from '../../../tests/support/syncStorage';
 
 const SONG = buildSong();
@@ -21,14 +22,6 @@ async function renderBand({ theirPatch, setlist = SETLIST, ...storedChanges }) {
   await songReference.update({ ...theirPatch, version: 2, updatedBy: bassist.userId });
   const storage = createMemoryStorage(buildSyncStorage({ bandId, ...user }, storedChanges));
   return { ...(await renderApp({ user, storage })), songReference };
-}
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  // Returning the handler's promise would block on its confirmation.
-  await act(async () => {
-    fireEvent.press(element);
-  });
 }
 
 async function openConflict(summary) {

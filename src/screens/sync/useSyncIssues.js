@@ -7,7 +7,7 @@ export function useSyncIssues() {
   const hasStorageError = useLibraryStore((state) => state.hasStorageError);
   const dismissedIds = useDeviceSettingsStore((state) => state.dismissedInvalidIds);
   const invalidDocuments = useLibraryStore((state) => state.invalidDocuments).filter(
-    ({ documentId }) => !dismissedIds?.includes(documentId),
+    ({ documentId }) => !dismissedIds.includes(documentId),
   );
   const issueCount = conflicts.length + refusals.length + invalidDocuments.length;
   return { conflicts, refusals, invalidDocuments, issueCount, hasStorageError };

@@ -73,6 +73,7 @@ export function ChartList({ store, listRef, header, footer }) {
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
+        CellRendererComponent={OrderedCell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         contentContainerStyle={styles.content}
@@ -87,6 +88,11 @@ export function ChartList({ store, listRef, header, footer }) {
       />
     </View>
   );
+}
+
+/** Recycled cells paint in any order, and the drag preview must cover the rows above its own. */
+function OrderedCell({ index, style, ...viewProps }) {
+  return <View style={[style, { zIndex: index }]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -36,8 +36,15 @@ export function SectionSheet({ section, isNew = false, closeSheet }) {
       label: t('common.maxLength', { maxLength: MAX_LABEL_LENGTH }),
       note: t('common.maxLength', { maxLength: MAX_ITEM_NOTE_LENGTH }),
     },
-    onSubmit: ({ type, label, repeat, note }) =>
-      closeSheet({ type, label: label || null, repeat, note: note || undefined }),
+    onSubmit: ({ type, label, repeat, note }) => {
+      const staysUnlabeled = section.label === '' && type === section.type;
+      closeSheet({
+        type,
+        label: label || (staysUnlabeled ? '' : null),
+        repeat,
+        note: note || undefined,
+      });
+    },
   });
   const hasTypedText = ['label', 'note'].some(
     (name) => values[name] !== '' && values[name] !== initialValues[name],

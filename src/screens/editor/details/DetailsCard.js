@@ -6,7 +6,8 @@ import { Icon } from '../../../components/Icon';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { ListRow } from '../../../components/ListRow';
 import { SPACING } from '../../../constants/theme';
-import { DEFAULT_TIME_SIG, resolveKey } from '../../../domain/editor/songDraft';
+import { resolveKey } from '../../../domain/editor/songDraft';
+import { DEFAULT_TIME_SIG } from '../../../domain/song/songSchema';
 import { useDraft } from '../editorStore';
 import { DetailsForm } from './DetailsForm';
 

@@ -8,12 +8,8 @@ import { OptionGrid } from '../../../components/OptionGrid';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../constants/theme';
-import {
-  canTransposeDraft,
-  DEFAULT_TIME_SIG,
-  resolveKey,
-  transposeDraft,
-} from '../../../domain/editor/songDraft';
+import { canTransposeDraft, resolveKey, transposeDraft } from '../../../domain/editor/songDraft';
+import { DEFAULT_TIME_SIG } from '../../../domain/song/songSchema';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useOverlays } from '../../../hooks/useOverlays';

@@ -38,6 +38,7 @@ export function PasteSheet({ clipboardText, draft, closeSheet }) {
     [text, isCapoApplied],
   );
   const hasChart = draft.sections.length > 0;
+  const applyChart = hasChart ? appendChart : replaceChart;
 
   return (
     <Sheet
@@ -57,7 +58,7 @@ export function PasteSheet({ clipboardText, draft, closeSheet }) {
           <SheetActions
             submitLabel={hasChart ? t('editor.paste.append') : t('editor.paste.use')}
             isSubmitDisabled={!conversion}
-            onSubmit={() => closeSheet(appendChart(draft, conversion, createId))}
+            onSubmit={() => closeSheet(applyChart(draft, conversion, createId))}
             onCancel={closeSheet}
           />
         </>

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HOSTING_ORIGIN } from '../../../../dev/emulatorConfig';
-import { pressButton } from '../../../../tests/support/editorScreen';
 import { seedGuestCollection, seedOtherLeader } from '../../../../tests/support/guestPanel';
 import {
   seedGuestDocuments,
@@ -8,6 +7,7 @@ import {
   seedPoll,
 } from '../../../../tests/support/guestSession';
 import { renderApp } from '../../../../tests/support/renderApp';
+import { pressLabel } from '../../../../tests/support/screenDriver';
 
 async function seedActivity({ requests = [], tips = [], ...options } = {}) {
   const guestSession = await seedGuestSession(options);
@@ -22,8 +22,8 @@ function changeSwitch(label, value) {
 
 async function renderPanel({ band }, { isFollower = false } = {}) {
   const services = await renderApp({ user: band.members[0] });
-  await pressButton('Join the show');
-  if (isFollower) await pressButton('Setlist and guests');
+  await pressLabel('Join the show');
+  if (isFollower) await pressLabel('Setlist and guests');
   fireEvent.press(await screen.findByText(/^Guests( · \d+)?$/));
   await screen.findByText('REQUESTS');
   return services;
@@ -36,18 +36,18 @@ test('the badge counts only the new requests', async () => {
 
 test('Undo brings back every request of a dismissed group', async () => {
   await renderPanel(await seedActivity({ requests: [{}, { songText: 'SLOW TIDE' }] }));
-  await pressButton('Dismiss Slow Tide');
+  await pressLabel('Dismiss Slow Tide');
   await screen.findByText('New requests appear here.');
-  await pressButton('Undo');
+  await pressLabel('Undo');
   expect(await screen.findByLabelText('2 requests')).toBeOnTheScreen();
 });
 
 test('Dismiss all clears more requests than one write holds and keeps the accepted one', async () => {
   const newRequests = Array.from({ length: 60 }, (_, index) => ({ songText: `Song ${index}` }));
   await renderPanel(await seedActivity({ requests: [...newRequests, { state: 'accepted' }] }));
-  await pressButton('Dismiss all');
+  await pressLabel('Dismiss all');
   await screen.findByText('Dismiss all 60 new requests?');
-  await pressButton('Dismiss all');
+  await pressLabel('Dismiss all');
   expect(await screen.findByText('New requests appear here.')).toBeOnTheScreen();
   expect(screen.getByText('Slow Tide')).toBeOnTheScreen();
 });
@@ -56,23 +56,23 @@ test('closing the window first says that the code stops working', async () => {
   await renderPanel(await seedGuestSession());
   changeSwitch('Guest window', false);
   await screen.findByText(/This QR code and its link will stop working/);
-  await pressButton('Close window');
+  await pressLabel('Close window');
   expect(await screen.findByText('Guest window closed')).toBeOnTheScreen();
 });
 
 test('Share link shares the URL of the guest page', async () => {
   const guestSession = await seedGuestSession();
   const { sharing } = await renderPanel(guestSession);
-  await pressButton('Show the QR code large');
-  await pressButton('Share link');
+  await pressLabel('Show the QR code large');
+  await pressLabel('Share link');
   expect(sharing.shareText).toHaveBeenCalledWith(`${HOSTING_ORIGIN}/g/${guestSession.guestToken}`);
 });
 
 test('a poll with one option is refused beside the empty field', async () => {
   await renderPanel(await seedGuestSession());
-  await pressButton('New poll');
+  await pressLabel('New poll');
   fireEvent.changeText(await screen.findByLabelText('Option 1'), 'River Road');
-  await pressButton('Start poll');
+  await pressLabel('Start poll');
   expect(screen.getByText('A poll needs at least two options.')).toBeOnTheScreen();
 });
 
@@ -129,10 +129,10 @@ test('correcting a tip after the show updates the total of its currency', async 
   ];
   const { band } = await seedActivity({ tips, sessionFields: { state: 'ended' } });
   await renderApp({ user: band.members[0] });
-  await pressButton('Live');
+  await pressLabel('Live');
   fireEvent.press(await screen.findByText(/2 songs/));
-  await pressButton('Marked tips (2)');
-  await pressButton('Change TUTTI-7B21FE');
+  await pressLabel('Marked tips (2)');
+  await pressLabel('Change TUTTI-7B21FE');
   fireEvent.press(await screen.findByText('Received'));
   expect(await screen.findByText('€10 + £5')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/Icon';
 import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -20,17 +22,24 @@ export function DragHandle() {
 
 const HandleTarget = memo(function HandleTarget({ onTouch }) {
   const { haptics } = useServices();
+  const isPressed = useSharedValue(false);
   // A tap begins on touch and never activates during a move, so the list's pan tracks the drag.
-  const touchGesture = useMemo(
-    () =>
-      Gesture.Tap()
-        .runOnJS(true)
-        .onBegin(() => {
-          haptics.playLightImpact();
-          onTouch();
-        }),
-    [haptics, onTouch],
-  );
+  const touchGesture = useMemo(() => {
+    function startDrag() {
+      // A drag that starts after the finger has lifted would never end.
+      if (!isPressed.get()) return;
+      haptics.playLightImpact();
+      onTouch();
+    }
+    return Gesture.Tap()
+      .onBegin(() => {
+        isPressed.set(true);
+        scheduleOnRN(startDrag);
+      })
+      .onTouchesUp(() => {
+        isPressed.set(false);
+      });
+  }, [haptics, isPressed, onTouch]);
 
   return (
     <GestureDetector gesture={touchGesture}>

@@ -42,12 +42,13 @@ export function SetlistEditor({ initialState, isNew, warning, onSaved }) {
     },
     onSubmit: submitSetlist,
   });
-  const disableGuard = useUnsavedChangesGuard(
-    JSON.stringify([form.values, items]) !== JSON.stringify([initialDetails, initialItems]),
-  );
+  const hasChanges =
+    JSON.stringify([form.values, items]) !== JSON.stringify([initialDetails, initialItems]);
+  const disableGuard = useUnsavedChangesGuard(hasChanges);
 
   async function submitSetlist(details) {
-    await saveSetlist({ id, baseVersion, content: { ...details, items } });
+    // A save without changes would still conflict with a bandmate's edit.
+    if (isNew || hasChanges) await saveSetlist({ id, baseVersion, content: { ...details, items } });
     disableGuard();
     onSaved();
   }

@@ -5,6 +5,7 @@ import {
 } from '../../../../functions/shared/limits';
 import { KeyPickerSheet } from '../../../components/KeyPickerSheet';
 import { SongPickerSheet } from '../../../components/songs/SongPickerSheet';
+import { isMinorKey } from '../../../domain/chords/keys';
 import { recordEdit, undoEdit } from '../../../domain/history/undoHistory';
 import {
   getFirstItemId,
@@ -118,6 +119,8 @@ export function createItemActions({ historyStore, libraryStore, overlays, create
         title: t('setlists.edit.key'),
         subtitle: song.title,
         selectedKey: entry.key,
+        // Transposing cannot change a song's mode.
+        modes: [isMinorKey(song.key) ? 'minor' : 'major'],
         clearLabel: item.key && t('setlists.edit.resetKey', { songKey: song.key }),
       });
       if (key !== undefined) setFields(entry, { key: key === song.key ? null : key });

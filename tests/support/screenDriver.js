@@ -1,0 +1,28 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/** Presses `element`, and waits for the exit animation of any sheet that this closes. */
+export async function pressElement(element) {
+  // The handler's promise is not returned, because it can wait for a confirmation.
+  await act(async () => {
+    fireEvent.press(element);
+  });
+  await waitFor(() =>
+    expect(screen.queryAllByTestId('closing-sheet', { hidden: true }).length).toBe(0),
+  );
+}
+
+export async function pressButton(name) {
+  await pressElement(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressRadio(name) {
+  await pressElement(await screen.findByRole('radio', { name }));
+}
+
+export async function pressLabel(label) {
+  await pressElement(await screen.findByLabelText(label));
+}
+
+export async function pressText(text) {
+  await pressElement(await screen.findByText(text));
+}
