@@ -42,7 +42,7 @@ const MISSING_IN_HERMES = [
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
 module.exports = defineConfig([
-  { ignores: ['.output/', '**/.expo/'] },
+  { ignores: ['**/.output/', '**/.expo/'] },
   expoConfig,
   {
     rules: {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import readline from 'node:readline';
-import { EMULATOR_PORTS, PROJECT_ID } from '../../dev/emulatorConfig';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulatorConfig';
 import firebaseConfig from '../../firebase.json';
 import { assertEmulatorPrerequisites, assertPortsAvailable } from './prerequisites';
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY, spawnCommand } from './processes';
@@ -46,6 +46,13 @@ export async function startEmulators({ addCleanup, dataDirectory, isLanEnabled =
     });
     exit.then(() => reject(new Error(`The emulators did not start. See ${LOG_PATH}.`)), reject);
   });
+}
+
+/** The emulator keeps the queries of disconnected clients, so commits slow down as data grows. */
+export async function clearFirestore() {
+  const url = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}.`);
 }
 
 /** The CLI has no host flag, so LAN access takes a copy of firebase.json with other hosts. */

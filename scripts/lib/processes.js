@@ -25,7 +25,10 @@ export function spawnCommand(command, args, { env, ...options } = {}) {
 
 /** Runs a command to its end, and rejects if its exit code is not 0. */
 export async function runCommand(command, args, options) {
-  const [exitCode, signal] = await once(spawnCommand(command, args, options), 'exit');
+  const child = spawnCommand(command, args, options);
+  // When a parallel step fails, this command must not outlive the script.
+  process.once('exit', () => child.kill());
+  const [exitCode, signal] = await once(child, 'exit');
   if (exitCode !== 0) {
     throw new Error(`"${[command, ...args].join(' ')}" exited with ${exitCode ?? signal}.`);
   }

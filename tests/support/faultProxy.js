@@ -16,6 +16,7 @@ export async function startFaultProxy() {
   let heldDeliveries = [];
   let oneWayDelayMs = 0;
   let onNextCommit = null;
+  const replyHandlersByLink = new Map();
   let downloadedByteCount = 0;
 
   /** Delivers the data and the end of `source`, one side of the connection `link`, in order. */
@@ -43,7 +44,7 @@ export async function startFaultProxy() {
       return;
     }
     const upstream = connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true });
-    const link = { onReply: null };
+    const link = { client, upstream };
     client.on('data', (chunk) => {
       if (!onNextCommit || !COMMIT_REQUEST_PATTERN.test(chunk.toString('latin1'))) return;
       onNextCommit(link);
@@ -53,7 +54,8 @@ export async function startFaultProxy() {
       downloadedByteCount += chunk.length;
     });
     const deliverRequest = (chunk) => upstream.write(chunk);
-    const deliverReply = (chunk) => (link.onReply ? link.onReply() : client.write(chunk));
+    const deliverReply = (chunk) =>
+      replyHandlersByLink.has(link) ? replyHandlersByLink.get(link)() : client.write(chunk);
     forwardSocket(client, link, deliverRequest, () => upstream.end());
     forwardSocket(upstream, link, deliverReply, () => client.end());
   }
@@ -93,7 +95,7 @@ export async function startFaultProxy() {
         onNextCommit = (link) => {
           // A listener must not tell the client about the commit either.
           isHeld = (otherLink) => otherLink !== link;
-          link.onReply = () => resolve(resetConnections());
+          replyHandlersByLink.set(link, () => resolve(resetConnections()));
         };
       }),
 
@@ -114,6 +116,7 @@ export async function startFaultProxy() {
       isResetting = false;
       isHeld = () => false;
       onNextCommit = null;
+      replyHandlersByLink.clear();
       heldDeliveries.splice(0).forEach((runDelivery) => runDelivery());
     },
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cleanup, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { View } from 'react-native';
@@ -10,10 +10,9 @@ import { createMemoryStorage } from './memoryStorage';
 
 const firebaseApps = [];
 
-afterEach(async () => {
-  cleanup();
-  await Promise.all(firebaseApps.splice(0).map(deleteApp));
-});
+// Deleting an app right after its test would drop its unsubscribe messages, and the emulator would
+// then evaluate those queries at every later commit.
+afterAll(() => Promise.all(firebaseApps.map(deleteApp)));
 
 function createAsyncMock(result) {
   return jest.fn(async () => result);

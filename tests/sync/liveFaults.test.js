@@ -22,7 +22,7 @@ test('a Next that the network holds past its deadline never lands', async () => 
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
   leader.proxy.holdNextCommit();
   await expect(sendAction(leader, 'next')).rejects.toMatchObject({ reason: 'timeout' });
-  const commitIndex = fetchSpy.mock.calls.findIndex(([url]) => url.includes(':commit'));
+  const commitIndex = fetchSpy.mock.calls.findIndex(([url]) => String(url).includes(':commit'));
   const commitResponse = fetchSpy.mock.results[commitIndex].value;
   fetchSpy.mockRestore();
 

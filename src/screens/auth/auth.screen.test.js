@@ -1,11 +1,12 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedUser } from '../../../dev/seed/seedDocuments';
 import { renderApp } from '../../../tests/support/renderApp';
 
 async function submitSignIn({ email, password }) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen());
 }
 
 test('an invalid email is reported beside its field', async () => {

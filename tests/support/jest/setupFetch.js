@@ -1,0 +1,9 @@
+const nodeFetch = globalThis.fetch;
+
+// The emulator closes a connection after a WebChannel response without saying so, and Node would
+// fail the next request that reuses it.
+globalThis.fetch = function fetchWithoutKeepAlive(input, init) {
+  const headers = new Headers(init?.headers ?? input.headers);
+  headers.set('Connection', 'close');
+  return nodeFetch(input, { ...init, headers });
+};
