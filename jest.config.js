@@ -2,7 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_ONLY_PACKAGES = 'p-timeout|p-limit|yocto-queue|@shopify/flash-list';
 const RESOLVER_PATH = '<rootDir>/tests/support/jest/resolver.js';
-const FETCH_SETUP_PATH = '<rootDir>/tests/support/jest/setupFetch.js';
+const NETWORK_SETUP_PATH = '<rootDir>/tests/support/jest/setupNetwork.js';
 const SCREEN_TEST_PATTERNS = ['<rootDir>/src/**/*.screen.test.js', '<rootDir>/*.screen.test.js'];
 
 const commonConfig = {
@@ -27,7 +27,7 @@ module.exports = {
       displayName: 'backend',
       testMatch: ['<rootDir>/tests/{rules,functions,sync}/**/*.test.js'],
       resolver: RESOLVER_PATH,
-      setupFiles: [FETCH_SETUP_PATH],
+      setupFiles: [NETWORK_SETUP_PATH],
     },
     ...['ios', 'android'].map((platform) => ({
       ...commonConfig,
@@ -39,7 +39,7 @@ module.exports = {
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/tests/support/jest/setupNativeModules.js',
-        FETCH_SETUP_PATH,
+        NETWORK_SETUP_PATH,
       ],
       setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setupTestingLibrary.js'],
     })),

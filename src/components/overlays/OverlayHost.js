@@ -1,12 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlayStore } from '../../contexts/StoresContext';
-import { SheetEntryContext } from './Sheet';
 import { Toast } from './Toast';
+import { SheetIdContext } from './useSheetLifecycle';
 
 /** Draws the open sheets and the toast over `children`. Screen readers reach only the top layer. */
 export function OverlayHost({ children }) {
   const sheets = useOverlayStore((state) => state.sheets);
-  const closeSheet = useOverlayStore((state) => state.closeSheet);
   const topSheet = sheets.findLast((sheet) => !sheet.isClosing);
 
   return (
@@ -14,26 +14,31 @@ export function OverlayHost({ children }) {
       <View collapsable={false} aria-hidden={Boolean(topSheet)} style={styles.fill}>
         {children}
       </View>
-      {sheets.map((sheet) => (
+      {sheets.map(({ id, Component, props, isClosing }) => (
         <View
-          key={sheet.id}
-          testID={sheet.isClosing ? 'closing-sheet' : 'sheet'}
+          key={id}
+          testID={isClosing ? 'closing-sheet' : 'sheet'}
           collapsable={false}
-          aria-hidden={sheet !== topSheet}
-          style={[styles.sheetLayer, sheet.isClosing && styles.closing]}
+          aria-hidden={id !== topSheet?.id}
+          style={[styles.sheetLayer, isClosing && styles.closing]}
         >
-          <SheetEntryContext value={sheet}>
-            <sheet.Component
-              {...sheet.props}
-              closeSheet={(result) => closeSheet(sheet.id, result)}
-            />
-          </SheetEntryContext>
+          <SheetContent sheetId={id} Component={Component} componentProps={props} />
         </View>
       ))}
       <Toast />
     </View>
   );
 }
+
+/** Memoized, so that closing a sheet does not delay the repaint of the edit that it made. */
+const SheetContent = memo(function SheetContent({ sheetId, Component, componentProps }) {
+  const closeSheet = useOverlayStore((state) => state.closeSheet);
+  return (
+    <SheetIdContext value={sheetId}>
+      <Component {...componentProps} closeSheet={(result) => closeSheet(sheetId, result)} />
+    </SheetIdContext>
+  );
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,17 +1,15 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useStores } from '../../contexts/StoresContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { AppText } from '../AppText';
 import { NonDraggableArea } from './NonDraggableArea';
+import { useSheetLifecycle } from './useSheetLifecycle';
 
 const MAX_SHEET_WIDTH = 560;
-
-/** The overlay store's entry for the sheet being rendered. */
-export const SheetEntryContext = createContext(null);
 
 /**
  * The root element of a component passed to `openSheet`. Its content scrolls above `footer`.
@@ -30,7 +28,7 @@ export function Sheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { id, isClosing } = useContext(SheetEntryContext);
+  const { id, isClosing } = useSheetLifecycle({ isDismissible: !hasUnsavedInput });
   const { closeSheet, removeSheet } = useStores().overlay.getState();
   const sheetRef = useRef(null);
   // ActionSheet repositions itself only when its own frame changes. It calls onOpen at each layout
@@ -43,14 +41,6 @@ export function Sheet({
     if (isClosing) sheetRef.current.hide();
     else sheetRef.current.show();
   }, [isClosing]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!hasUnsavedInput) closeSheet(id);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [closeSheet, hasUnsavedInput, id]);
 
   return (
     <ActionSheet

@@ -120,13 +120,7 @@ function getBaseFret(shape) {
   return Math.max(...shape.frets) <= FRET_SPAN ? 1 : Math.min(...listPressedFrets(shape));
 }
 
-/**
- * Returns a fingering in standard tuning that sounds only the notes of `chord`, with a slash
- * chord's bass lowest, or null if none is known. `frets` starts at the low E string.
- *
- * @example getGuitarFingering('C') // { frets: [-1, 3, 2, 0, 1, 0], baseFret: 1, barres: [] }
- */
-export function getGuitarFingering(chord) {
+function findFingering(chord) {
   const chordTones = getChordTones(chord);
   const shape = chordTones && findShape(chordTones);
   if (!shape) return null;
@@ -139,4 +133,17 @@ export function getGuitarFingering(chord) {
     }))
     .filter((barre) => barre.firstStringIndex < barre.lastStringIndex);
   return { frets, baseFret: getBaseFret(shape), barres };
+}
+
+const fingeringsByChord = new Map();
+
+/**
+ * Returns a fingering in standard tuning that sounds only the notes of `chord`, with a slash
+ * chord's bass lowest, or null if none is known. `frets` starts at the low E string.
+ *
+ * @example getGuitarFingering('C') // { frets: [-1, 3, 2, 0, 1, 0], baseFret: 1, barres: [] }
+ */
+export function getGuitarFingering(chord) {
+  if (!fingeringsByChord.has(chord)) fingeringsByChord.set(chord, findFingering(chord));
+  return fingeringsByChord.get(chord);
 }

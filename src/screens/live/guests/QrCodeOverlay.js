@@ -1,11 +1,11 @@
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { SheetEntryContext } from '../../../components/overlays/Sheet';
+import { useSheetLifecycle } from '../../../components/overlays/useSheetLifecycle';
 import { Screen } from '../../../components/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -48,21 +48,13 @@ export function QrCodeOverlay({ closeSheet }) {
 
 /** Without `Sheet` and its exit animation, the overlay handles Back and removes itself. */
 function useOverlayDismissal(closeSheet, { isObsolete }) {
-  const { id, isClosing } = useContext(SheetEntryContext);
+  const { id, isClosing } = useSheetLifecycle({ isDismissible: true });
   const removeSheet = useOverlayStore((state) => state.removeSheet);
 
   useEffect(() => {
     if (isClosing) removeSheet(id);
     else if (isObsolete) closeSheet();
   }, [closeSheet, id, isClosing, isObsolete, removeSheet]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [closeSheet]);
 }
 
 function Invitation() {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../../components/BottomBar';
@@ -5,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { SPACING } from '../../../constants/theme';
 
 /** Appends a set, a break or songs. `actions` is the result of `createItemActions`. */
-export function AddItemsBar({ actions }) {
+export const AddItemsBar = memo(function AddItemsBar({ actions }) {
   const { t } = useTranslation();
   return (
     <BottomBar style={styles.bar}>
@@ -33,7 +34,7 @@ export function AddItemsBar({ actions }) {
       />
     </BottomBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexWrap: 'wrap' },

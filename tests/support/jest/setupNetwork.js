@@ -1,3 +1,6 @@
+// Firestore's browser build sends transactions and counts with XMLHttpRequest.
+globalThis.XMLHttpRequest = require('xhr2');
+
 const nodeFetch = globalThis.fetch;
 
 // The emulator closes a connection after a WebChannel response without saying so, and Node would
