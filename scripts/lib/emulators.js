@@ -29,7 +29,7 @@ export async function startEmulators({ addCleanup, dataDirectory, isLanEnabled =
   const child = spawnCommand('firebase', args, {
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
   });
   const exit = once(child, 'exit');
   addCleanup(() => {

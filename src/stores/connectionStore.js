@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { callFunction } from '../lib/firebase/callables';
 import { createConnectionMonitor } from '../lib/sync/connectionMonitor';
 import { createRetryingTask } from '../lib/sync/retryingTask';
 import { createServerClock } from '../lib/sync/serverClock';
@@ -37,5 +38,14 @@ export function createConnectionStore(context) {
     return connectionMonitor.startMonitor();
   }
 
-  return { store, connectionMonitor, startConnection };
+  /** While a live screen is monitoring, the server refuses a call that arrives after its timeout. */
+  function callServer(name, input) {
+    const { callableTimeoutMs } = context.timing;
+    const deadlineMs = clockTasks.size > 0 ? serverClock.getDeadlineMs(callableTimeoutMs) : null;
+    return connectionMonitor.watchRequest(
+      callFunction(context.firebase, name, { ...input, deadlineMs }, callableTimeoutMs),
+    );
+  }
+
+  return { store, connectionMonitor, callServer, startConnection };
 }

@@ -1,4 +1,3 @@
-import { callFunction } from '../lib/firebase/callables';
 import { createLocalDatabase } from '../lib/sync/localDatabase';
 import { DEFAULT_TIMING } from '../lib/sync/timing';
 import { createAccountStore } from './accountStore';
@@ -20,9 +19,7 @@ export function createStores({ firebase, storage, createId, appState }, timingOv
     library.setStorageError(hasFailed),
   );
   const connection = createConnectionStore({ firebase, database, appState, timing });
-  const { connectionMonitor } = connection;
-  const callServer = (name, input) =>
-    connectionMonitor.watchRequest(callFunction(firebase, name, input, timing.callableTimeoutMs));
+  const { connectionMonitor, callServer } = connection;
   const context = { firebase, database, createId, timing, connectionMonitor, callServer };
 
   const deviceSettings = createDeviceSettingsStore(context);

@@ -89,6 +89,14 @@ describe('endLiveSession', () => {
     expect((await endSession(band)).startedAt).toBeInstanceOf(Timestamp);
   });
 
+  test('refuses a call that arrives after its deadline', async () => {
+    const band = await seedLiveBand();
+    const lateCall = controlSession('endLiveSession', band, band.leader, {
+      deadlineMs: Date.now() - 1,
+    });
+    await expect(lateCall).rejects.toMatchObject({ details: { reason: 'timeout' } });
+  });
+
   test('changes nothing when it is retried', async () => {
     const band = await seedLiveBand();
     const endedSession = await endSession(band);

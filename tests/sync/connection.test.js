@@ -65,3 +65,16 @@ test('the server clock corrects a wrong device clock, also after an offline rest
 
   expect(Math.abs(client.connection.getServerTimeMs() - getRealTimeMs())).toBeLessThan(15_000);
 });
+
+test('a callable sent while monitoring carries a deadline', async () => {
+  const { client } = await startBand();
+  const stopMonitoring = client.connection.startMonitoring();
+  await client.connection.waitForServerClock();
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+  await client.band.callBandFunction('renameBand', { name: 'The Tides' });
+  stopMonitoring();
+
+  const [, { body }] = fetchSpy.mock.calls.find(([url]) => String(url).endsWith('/renameBand'));
+  expect(JSON.parse(body).data.deadlineMs).toBeGreaterThan(Date.now());
+});

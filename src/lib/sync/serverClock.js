@@ -7,6 +7,7 @@ const MAX_PRECISE_ROUND_TRIP_MS = 1000;
 /** Estimates the server's time as the device's time plus a measured, persisted offset. */
 export function createServerClock({ firebase, database, timing }) {
   let offsetMs = null;
+  let hasMeasured = false;
   let pendingRefresh = null;
 
   async function takeSample() {
@@ -20,6 +21,7 @@ export function createServerClock({ firebase, database, timing }) {
     let sample = await takeSample();
     if (sample.roundTripMs > MAX_PRECISE_ROUND_TRIP_MS) sample = await takeSample();
     offsetMs = sample.offsetMs;
+    hasMeasured = true;
     database.bufferSingleRecord(DEVICE_TABLES.clockOffset, offsetMs);
   }
 
@@ -39,6 +41,9 @@ export function createServerClock({ firebase, database, timing }) {
     },
 
     getServerTimeMs: () => Date.now() + (offsetMs ?? 0),
+
+    /** Returns the server time `timeoutMs` from now, or null while only a stored offset is known. */
+    getDeadlineMs: (timeoutMs) => (hasMeasured ? Date.now() + offsetMs + timeoutMs : null),
 
     /** Resolves once an offset is known, and rejects if the first measurement fails. */
     async waitForServerClock() {
