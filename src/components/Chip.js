@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A round button that is drawn smaller than its touch target. */
-export function Chip({ label, icon, trailingIcon, isSelected = false, style, ...touchableProps }) {
+export function Chip({ label, icon, isSelected = false, style, ...touchableProps }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textSecondary';
   return (
@@ -16,7 +16,6 @@ export function Chip({ label, icon, trailingIcon, isSelected = false, style, ...
         <AppText variant="captionBold" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>
   );

@@ -3,9 +3,9 @@ import { SPACING } from '../constants/theme';
 import { Label } from './Label';
 
 /** The label above a card or a group of rows. */
-export function SectionHeader({ title, style }) {
+export function SectionHeader({ title }) {
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <Label role="heading">{title}</Label>
     </View>
   );

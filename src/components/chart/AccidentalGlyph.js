@@ -1,6 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 
+const GLYPH_SIZE = 20;
 const PATHS = {
   sharp: {
     stems: 'M9.6 4.2V21.4M14.4 2.6V19.8',
@@ -13,11 +14,11 @@ const PATHS = {
 };
 
 /** A decorative ♯ or ♭, which the bundled font lacks. `accidental` is "sharp" or "flat". */
-export function AccidentalGlyph({ accidental, size = 20, color = 'textPrimary' }) {
+export function AccidentalGlyph({ accidental, color = 'textPrimary' }) {
   const { colors } = useTheme();
   const { stems, body } = PATHS[accidental];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={GLYPH_SIZE} height={GLYPH_SIZE} viewBox="0 0 24 24">
       <Path d={stems} stroke={colors[color]} strokeWidth={1.6} strokeLinecap="round" />
       <Path d={body} fill={colors[color]} />
     </Svg>

@@ -10,10 +10,10 @@ import { IconButton } from '../IconButton';
 import { Label } from '../Label';
 
 /** The tempo and meter in large type, with a silent beat indicator. `bpm` can be null. */
-export function Metronome({ bpm, timeSig, isInitiallyRunning = false }) {
+export function Metronome({ bpm, timeSig }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isRunning, setIsRunning] = useState(isInitiallyRunning);
+  const [isRunning, setIsRunning] = useState(false);
   const meter = useMemo(() => (bpm === null ? null : getMeter(bpm, timeSig)), [bpm, timeSig]);
   const Indicator = isRunning ? RunningBeatIndicator : BeatIndicator;
 

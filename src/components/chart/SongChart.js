@@ -3,9 +3,9 @@ import { ChartScrollView } from './ChartScrollView';
 
 /**
  * Fills its parent with the scrolling chart of `song`, under the element `header`. It is in the key
- * of `setItem` if there is one, and for the member's default role unless `role` is given.
+ * of `setItem` if there is one, and for the member's default role.
  */
-export function SongChart({ song, setItem, role, header }) {
-  const chart = useSongChart({ song, setItem, role });
+export function SongChart({ song, setItem, header }) {
+  const chart = useSongChart({ song, setItem });
   return <ChartScrollView chart={chart} header={header} />;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 
-export function SongSearchField({ value, onChangeText, style }) {
+export function SongSearchField({ value, onChangeText }) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -15,7 +15,6 @@ export function SongSearchField({ value, onChangeText, style }) {
       returnKeyType="search"
       value={value}
       onChangeText={onChangeText}
-      style={style}
       trailing={
         value !== '' && (
           <IconButton

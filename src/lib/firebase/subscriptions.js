@@ -36,17 +36,18 @@ function subscribeWithRetry(target, onNext, onError) {
 
 /**
  * Calls `onDocument(document | null, { fromCache })` on each change of the data or of `fromCache`.
- * After an error it calls the optional `onError` and resubscribes. Returns the unsubscribe function.
+ * After an error it resubscribes. Returns the unsubscribe function.
  */
-export function subscribeToDocument(reference, onDocument, onError) {
-  return subscribeWithRetry(
-    reference,
-    (snapshot, metadata) => onDocument(readSnapshot(snapshot), metadata),
-    onError,
+export function subscribeToDocument(reference, onDocument) {
+  return subscribeWithRetry(reference, (snapshot, metadata) =>
+    onDocument(readSnapshot(snapshot), metadata),
   );
 }
 
-/** Like `subscribeToDocument`, with `onDocuments(documents, { fromCache })`. */
+/**
+ * Like `subscribeToDocument`, with `onDocuments(documents, { fromCache })`. The optional `onError`
+ * receives each error.
+ */
 export function subscribeToQuery(documentQuery, onDocuments, onError) {
   return subscribeWithRetry(
     documentQuery,
