@@ -1,8 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { FIXED_SCROLL_OFFSET } from '../constants/lists';
 import { GroupedRow } from './RowGroup';
-
-// With FlashList's default, rows that a cleared search or a new sort puts first stay out of view.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 /** A virtualized list drawn as one card. Each of `items` has an `id`. */
 export function GroupedList({ items, renderRow, ...listProps }) {

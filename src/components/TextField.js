@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { FONTS, MAX_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
+import { FONTS, MAX_FONT_SCALE, SPACING } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 import { createStylesHook } from '../hooks/createStylesHook';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { createInputFrameStyle } from './inputFrame';
 import { Label } from './Label';
 
 /** A text input with its label above and its `error`, or else its `hint`, below. */
@@ -64,14 +65,7 @@ export function TextField({
 
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  frame: createInputFrameStyle(colors),
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   icon: { marginLeft: 14, marginRight: -SPACING.xs },

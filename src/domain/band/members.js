@@ -8,6 +8,11 @@ export function sortMembers(members, language) {
   );
 }
 
+/** Returns the display name of the member `userId`, or undefined if `members` lacks them. */
+export function findMemberName(members, userId) {
+  return members.find((member) => member.userId === userId)?.displayName;
+}
+
 /**
  * Returns the reason for which the server would refuse to let `userId` simply leave: "lastMember"
  * (the band's deletion must be confirmed), "lastAdmin" (another admin is needed) or null.

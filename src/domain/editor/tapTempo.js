@@ -1,6 +1,6 @@
 import { MAX_BPM, MIN_BPM } from '../../../functions/shared/limits';
+import { MS_PER_MINUTE } from '../timeUnits';
 
-const MS_PER_MINUTE = 60_000;
 const MAX_TAP_INTERVAL_MS = MS_PER_MINUTE / MIN_BPM;
 const MAX_TAP_COUNT = 8;
 

@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../timeUnits';
 
 /**
  * Returns the `{ beatCount, beatDurationMs }` of a bar, with one beat per unit of `timeSig`. `bpm`

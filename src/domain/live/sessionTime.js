@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration';
+import { MS_PER_MINUTE } from '../timeUnits';
 
 dayjs.extend(duration);
 
@@ -16,7 +17,7 @@ export function formatClock(durationMs) {
  */
 export function getBreakClock({ elapsedMs, breakMin }) {
   if (!breakMin) return { phase: 'elapsed', clockMs: elapsedMs };
-  const remainingMs = breakMin * 60_000 - elapsedMs;
+  const remainingMs = breakMin * MS_PER_MINUTE - elapsedMs;
   return { phase: remainingMs < 0 ? 'overrun' : 'remaining', clockMs: Math.abs(remainingMs) };
 }
 

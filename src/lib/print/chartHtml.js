@@ -7,6 +7,7 @@ import {
 } from '../../domain/layout/chartMetrics';
 import { layoutChart } from '../../domain/layout/layoutChart';
 import { BREAK_COSTS, getColumnHeight, groupRowsBySection } from '../../domain/layout/rows';
+import { joinDetails } from '../formatting';
 
 /** 164 mm, which fits A4 and Letter with margins of up to 23 mm. */
 const CHART_WIDTH_PX = 620;
@@ -97,11 +98,11 @@ function renderHeader({ song, display, role, t }) {
     song.timeSig,
     capo > 0 && t('chart.capo', { capo }),
     capo > 0 && t('chart.capoShapes', { soundingKey, shapeKey }),
-  ].filter(Boolean);
+  ];
   return [
     '<header class="chart-header">',
     `<h1>${escapeHtml(song.title)}</h1>`,
-    `<p>${escapeHtml(details.join(' · '))}</p>`,
+    `<p>${escapeHtml(joinDetails(details))}</p>`,
     song.notes ? `<p class="chart-note">${escapeHtml(song.notes)}</p>` : '',
     '</header>',
   ].join('');

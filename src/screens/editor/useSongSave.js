@@ -5,6 +5,7 @@ import { validateDraft } from '../../domain/editor/songDraft';
 import { findDuplicateSong } from '../../domain/song/duplicateSongs';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
+import { joinDetails } from '../../lib/formatting';
 import { hasUnsavedChanges } from './editorStore';
 
 /** Returns `[saveSong, isSaving]`. */
@@ -32,7 +33,7 @@ export function useSongSave({ session, closeEditor, onInvalidField }) {
     return requestConfirmation({
       title: t('editor.duplicate.title'),
       message: t('editor.duplicate.message', {
-        song: [duplicate.title, duplicate.artist].filter(Boolean).join(' · '),
+        song: joinDetails([duplicate.title, duplicate.artist]),
       }),
       confirmLabel: t('editor.duplicate.confirm'),
       cancelLabel: t('common.unsavedChanges.keepEditing'),

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { BreakRow } from '../../components/setlist/BreakRow';
 import { SetHeading } from '../../components/setlist/SetHeading';
 import { SetlistSongRow } from '../../components/setlist/SetlistSongRow';
+import { FIXED_SCROLL_OFFSET } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import { useLiveStore } from '../../contexts/StoresContext';
 import { findItemIndex, isItemPlayed } from '../../domain/live/position';
@@ -53,7 +54,7 @@ export function LiveSetlist({ view, onShowChart }) {
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => entry.kind}
         {...scrollProps}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         renderItem={renderEntry}
         contentContainerStyle={styles.list}
         ListEmptyComponent={

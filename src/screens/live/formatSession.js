@@ -1,7 +1,8 @@
 import { getSessionTimes } from '../../domain/live/sessionTime';
+import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import { formatDateTime, formatMinutes, joinDetails } from '../../lib/formatting';
 
-export const formatDurationMs = (durationMs, t) => formatMinutes(durationMs / 60_000, t);
+export const formatDurationMs = (durationMs, t) => formatMinutes(durationMs / MS_PER_MINUTE, t);
 
 /** @example formatSessionTotals(pastSession, t) // '12 songs · 48 min' */
 export function formatSessionTotals(session, t) {

@@ -5,6 +5,7 @@ import {
   useLibraryStore,
   useLiveStore,
 } from '../../contexts/StoresContext';
+import { findMemberName } from '../../domain/band/members';
 import { resolveLiveView } from '../../domain/live/resolveLiveView';
 import { useMembership } from '../../hooks/useMembership';
 import { useRunningOrder } from '../setlists/useRunningOrder';
@@ -25,9 +26,7 @@ export function useLiveView() {
   const setlist = useLibraryStore((state) => state.setlistsById[session?.setlistId]);
   const runningOrder = useRunningOrder(setlist?.items ?? NO_ITEMS);
   const hasConflict = setlist?.syncState === 'conflict';
-  const leaderName = useBandStore(
-    (state) => state.members.find((member) => member.userId === session?.leaderId)?.displayName,
-  );
+  const leaderName = useBandStore((state) => findMemberName(state.members, session?.leaderId));
 
   return useMemo(
     () =>

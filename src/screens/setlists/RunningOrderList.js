@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { BreakRow } from '../../components/setlist/BreakRow';
 import { SetHeading } from '../../components/setlist/SetHeading';
 import { SetlistSongRow } from '../../components/setlist/SetlistSongRow';
+import { FIXED_SCROLL_OFFSET } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import { formatEstimateNote } from '../../lib/formatting';
 
@@ -25,7 +26,7 @@ export function RunningOrderList({ runningOrder, header, emptyState, onSelectSon
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => entry.kind}
       renderItem={renderEntry}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

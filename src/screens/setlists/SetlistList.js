@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupedRow } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { FIXED_SCROLL_OFFSET } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import { useLibraryStore } from '../../contexts/StoresContext';
 import { groupSetlists } from '../../domain/setlist/groupSetlists';
@@ -47,7 +48,7 @@ export function SetlistList({ selectedSetlistId, onSelect }) {
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={styles.list}
     />
   );

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { AccidentalGlyph } from '../../components/chart/AccidentalGlyph';
 import { DIAGRAM_ROLES } from '../../components/chart/ChordDiagramStrip';
 import { Icon } from '../../components/Icon';
+import { createInputFrameStyle } from '../../components/inputFrame';
 import { Touchable } from '../../components/Touchable';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useDeviceSettingsStore, usePreferencesStore } from '../../contexts/StoresContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
@@ -75,14 +76,7 @@ function SpellingToggle({ chart: { song, songPreferences, display } }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  frame: createInputFrameStyle(colors),
   diagramToggle: { justifyContent: 'center', gap: 2, width: 50, height: TOUCH_TARGET_SIZE + 2 },
   target: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, padding: 3 },
   glyph: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },

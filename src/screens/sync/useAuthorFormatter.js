@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useBandStore } from '../../contexts/StoresContext';
+import { findMemberName } from '../../domain/band/members';
 import { useMembership } from '../../hooks/useMembership';
 
 /** Returns `formatAuthor(authorId)`, which gives a member's name, or `ownName` for the user. */
@@ -9,7 +10,6 @@ export function useAuthorFormatter(ownName) {
   const members = useBandStore((state) => state.members);
   return function formatAuthor(authorId) {
     if (authorId === userId) return ownName;
-    const author = members.find((member) => member.userId === authorId);
-    return author?.displayName ?? t('sync.authors.formerMember');
+    return findMemberName(members, authorId) ?? t('sync.authors.formerMember');
   };
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FIXED_SCROLL_OFFSET } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { expandSectionReferences } from '../../../domain/chart/expandSections';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
@@ -12,8 +13,6 @@ import { LineRow } from './LineRow';
 import { SectionFooter } from './SectionFooter';
 import { SectionHeading } from './SectionHeading';
 import { useSectionReveal } from './useSectionReveal';
-
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 /**
  * Each line is an item of its own, so that a long section is virtualized too. An item's `props`

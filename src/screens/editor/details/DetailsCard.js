@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SPACING } from '../../../constants/theme';
 import { resolveKey } from '../../../domain/editor/songDraft';
 import { DEFAULT_TIME_SIG } from '../../../domain/song/songSchema';
+import { joinDetails } from '../../../lib/formatting';
 import { useDraft } from '../editorStore';
 import { DetailsForm } from './DetailsForm';
 
@@ -17,9 +18,12 @@ export function DetailsCard({ store }) {
   const isExpanded = useStore(store, (state) => state.isDetailsExpanded);
   const { title, artist, bpm, timeSig, duration, capo } = useDraft(store, (draft) => draft.fields);
   const songKey = useDraft(store, resolveKey);
-  const summary = [artist, timeSig ?? DEFAULT_TIME_SIG, duration, capo && t('chart.capo', { capo })]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinDetails([
+    artist,
+    timeSig ?? DEFAULT_TIME_SIG,
+    duration,
+    capo && t('chart.capo', { capo }),
+  ]);
 
   return (
     <Card style={styles.card}>

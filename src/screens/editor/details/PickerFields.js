@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { createInputFrameStyle } from '../../../components/inputFrame';
 import { KeyPickerSheet } from '../../../components/KeyPickerSheet';
 import { Label } from '../../../components/Label';
 import { OptionGrid } from '../../../components/OptionGrid';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { canTransposeDraft, resolveKey, transposeDraft } from '../../../domain/editor/songDraft';
 import { DEFAULT_TIME_SIG } from '../../../domain/song/songSchema';
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -103,15 +104,10 @@ function PickerField({ label, value, color, remark, style, onPress }) {
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
   frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...createInputFrameStyle(colors),
     gap: SPACING.sm,
     minHeight: 48,
     paddingHorizontal: 14,
-    borderRadius: RADIUS.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
   remark: { flex: 1 },
 }));

@@ -11,6 +11,7 @@ import { Toggle } from '../../../components/Toggle';
 import { SPACING } from '../../../constants/theme';
 import { hasKeyMismatch, truncateSections } from '../../../domain/editor/pasteChart';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { joinDetails } from '../../../lib/formatting';
 
 /** The preview is not virtualized, so a very long chart shows only its start. */
 const MAX_PREVIEW_ROW_COUNT = 150;
@@ -34,7 +35,7 @@ export function PastePreview({ conversion, fields, isCapoApplied, onCapoToggle }
       <RowGroup>
         <ListRow
           title={title}
-          subtitle={details.join(' · ')}
+          subtitle={joinDetails(details)}
           trailing={<KeyBadge songKey={song.key} bpm={song.bpm} />}
         />
         {statedFields.capo > 0 && (

@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { ListRow } from '../../../components/ListRow';
 import { useErrorFormatter } from '../../../hooks/useErrorFormatter';
+import { joinDetails } from '../../../lib/formatting';
 
 export function ImportEntryRow({ entry, isReplacing, onToggle }) {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function ImportEntryRow({ entry, isReplacing, onToggle }) {
     <ListRow
       leading={<Icon name="add-circle-outline" color="success" />}
       title={song.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={<KeyBadge songKey={song.key} bpm={song.bpm} />}
     />
   );

@@ -5,9 +5,10 @@ import { Platform, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { createInputFrameStyle } from '../../../components/inputFrame';
 import { Label } from '../../../components/Label';
 import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useOverlays } from '../../../hooks/useOverlays';
@@ -79,14 +80,7 @@ export function DateField({ value, onChange }) {
 
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  frame: createInputFrameStyle(colors),
   button: {
     flex: 1,
     flexDirection: 'row',
