@@ -13,7 +13,7 @@ export const pathSegmentSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
 const clientIdSchema = z.string().regex(/^[\w-]{16,64}$/);
 
 /** One line of text without control characters or unpaired surrogates. */
-const lineSchema = z
+const singleLineTextSchema = z
   .string()
   .overwrite((text) => text.replace(/\s+/g, ' ').trim())
   .regex(/^[^\p{Cc}\p{Cs}]*$/u);
@@ -22,8 +22,8 @@ export const deviceSchema = z.object({ deviceId: clientIdSchema });
 
 export const songRequestSchema = z.object({
   idempotencyKey: clientIdSchema,
-  songText: lineSchema.min(1).max(MAX_REQUEST_SONG_LENGTH),
-  guestName: lineSchema
+  songText: singleLineTextSchema.min(1).max(MAX_REQUEST_SONG_LENGTH),
+  guestName: singleLineTextSchema
     .max(MAX_GUEST_NAME_LENGTH)
     .nullish()
     .transform((guestName) => guestName || null),

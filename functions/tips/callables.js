@@ -39,7 +39,7 @@ export const setTipsEnabled = defineAdminCallable(
   },
 );
 
-/** An admin can change any earlier result, since a transfer can arrive days after the show. */
+/** An admin can change any earlier result, since a transfer can arrive days after the session. */
 export const recordTipResult = defineAdminCallable(
   { sessionId: documentIdSchema, tipId: documentIdSchema, status: z.enum(['paid', 'failed']) },
   async (transaction, { bandId, sessionId, tipId, status }) => {

@@ -45,7 +45,7 @@ export function joinDetails(details) {
 }
 
 /** Formats the length of a `resolveSetlist` result or entry. An estimate reads "~39 min". */
-export function formatDuration({ durationSec, isEstimated }, t) {
+export function formatSetlistDuration({ durationSec, isEstimated }, t) {
   return `${isEstimated ? '~' : ''}${formatMinutes(durationSec / 60, t)}`;
 }
 
@@ -57,12 +57,18 @@ export function formatSetName(set, t) {
 /** Formats a `resolveSetlist` result or one of its sets as "3 songs · 11 min". */
 export function formatSongSummary(group, t) {
   const count = group.songEntries.length;
-  return joinDetails([t('common.songCount', { count }), count > 0 && formatDuration(group, t)]);
+  return joinDetails([
+    t('common.songCount', { count }),
+    count > 0 && formatSetlistDuration(group, t),
+  ]);
 }
 
 /** Formats a break entry of `resolveSetlist` as "Break · 15 min". */
 export function formatBreak(entry, t) {
-  return joinDetails([t('setlists.break'), entry.durationSec > 0 && formatDuration(entry, t)]);
+  return joinDetails([
+    t('setlists.break'),
+    entry.durationSec > 0 && formatSetlistDuration(entry, t),
+  ]);
 }
 
 /** Formats a setlist's date and venue. `dateOptions` are those of `formatCalendarDate`. */

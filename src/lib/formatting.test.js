@@ -1,4 +1,9 @@
-import { formatCalendarDate, formatDateTime, formatDuration, formatMinutes } from './formatting';
+import {
+  formatCalendarDate,
+  formatDateTime,
+  formatMinutes,
+  formatSetlistDuration,
+} from './formatting';
 import { createI18n } from './i18n';
 
 beforeAll(() => jest.useFakeTimers({ now: new Date(2027, 0, 9) }));
@@ -25,8 +30,8 @@ test.each([
   expect(formatMinutes(minutes, createI18n(language).t)).toBe(expectedText);
 });
 
-test('formatDuration marks an estimate', () => {
-  expect(formatDuration({ durationSec: 240, isEstimated: true }, createI18n('en').t)).toBe(
+test('formatSetlistDuration marks an estimate', () => {
+  expect(formatSetlistDuration({ durationSec: 240, isEstimated: true }, createI18n('en').t)).toBe(
     '~4 min',
   );
 });

@@ -35,7 +35,7 @@ function alignEntries(myEntries, theirEntries) {
   });
 }
 
-function getSide(pairs, side) {
+function listSideEntries(pairs, side) {
   return pairs.flatMap((pair) => (pair[side] ? { ...pair[side], isChanged: pair.isChanged } : []));
 }
 
@@ -57,5 +57,8 @@ export function diffEntries(myEntries, theirEntries, { contextCount = 0 } = {}) 
   });
   return groups
     .filter(hasChange)
-    .map((group) => ({ mine: getSide(group, 'mine'), theirs: getSide(group, 'theirs') }));
+    .map((group) => ({
+      mine: listSideEntries(group, 'mine'),
+      theirs: listSideEntries(group, 'theirs'),
+    }));
 }

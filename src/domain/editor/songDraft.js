@@ -11,7 +11,7 @@ import {
   parseSections,
   songContentSchema,
 } from '../song/songSchema';
-import { formatDuration } from '../transfer/exportFields';
+import { formatSongDuration } from '../transfer/exportFields';
 
 export const EMPTY_DRAFT = {
   fields: {
@@ -51,7 +51,7 @@ export function createDraft(song) {
       key: song.key,
       bpm: String(song.bpm ?? ''),
       timeSig: song.timeSig,
-      duration: song.durationSec ? formatDuration(song.durationSec) : '',
+      duration: song.durationSec ? formatSongDuration(song.durationSec) : '',
       capo: song.capo,
       notes: song.notes ?? '',
     },

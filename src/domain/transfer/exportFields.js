@@ -24,7 +24,7 @@ export function joinLines(text) {
   return text.replace(/[\r\n\u2028\u2029]+/g, ' ');
 }
 
-/** @example formatDuration(205) // '3:25' */
-export function formatDuration(durationSec) {
+/** @example formatSongDuration(205) // '3:25' */
+export function formatSongDuration(durationSec) {
   return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
 }

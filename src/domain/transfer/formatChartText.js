@@ -1,4 +1,4 @@
-import { formatDuration, getShapes, joinLines, readSections } from './exportFields';
+import { formatSongDuration, getShapes, joinLines, readSections } from './exportFields';
 
 function getEnglishTypeName(type) {
   return type[0].toUpperCase() + type.slice(1);
@@ -56,7 +56,7 @@ export function formatChartText(song, { getTypeName = getEnglishTypeName } = {})
     song.capo && `Capo: ${song.capo}`,
     song.bpm && `Tempo: ${song.bpm}`,
     `Time: ${song.timeSig}`,
-    song.durationSec && `Duration: ${formatDuration(song.durationSec)}`,
+    song.durationSec && `Duration: ${formatSongDuration(song.durationSec)}`,
     ...(song.notes ?? '').split('\n').map((note) => note && `Note: ${note}`),
   ].filter(Boolean);
   const blocks = [heading, ...sections.map((section) => formatSection(section, getTypeName))];

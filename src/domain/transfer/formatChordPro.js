@@ -1,6 +1,6 @@
 import { convertToSoundingPitch } from '../chart/capo';
 import { classifyLine } from '../chart/parser/classifyLines';
-import { formatDuration, getShapes, joinLines, readSections } from './exportFields';
+import { formatSongDuration, getShapes, joinLines, readSections } from './exportFields';
 
 function formatDirective(name, value = '') {
   return value === '' ? `{${name}}` : `{${name}: ${joinLines(String(value))}}`;
@@ -112,7 +112,7 @@ export function formatChordPro(song) {
     [capoDirectiveName, song.capo],
     ['tempo', song.bpm],
     ['time', song.timeSig],
-    ['duration', song.durationSec && formatDuration(song.durationSec)],
+    ['duration', song.durationSec && formatSongDuration(song.durationSec)],
   ]
     .filter(([, value]) => value)
     .map(([name, value]) => formatDirective(name, value));

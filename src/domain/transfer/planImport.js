@@ -4,7 +4,7 @@ import { createDuplicateIndex } from '../song/duplicateSongs';
 import { parseFilePath, readChartTexts } from './readChartFile';
 import { checkFileCount, unpackFiles } from './unpackFiles';
 
-function getReason(error) {
+function getConversionReason(error) {
   if (error instanceof ConversionError) {
     return error.reason;
   }
@@ -20,7 +20,7 @@ function readCharts({ name, bytes, reason }) {
   try {
     return readChartTexts(bytes).map((chartText) => ({ fileName, title, chartText }));
   } catch (error) {
-    return [{ fileName, reason: getReason(error) }];
+    return [{ fileName, reason: getConversionReason(error) }];
   }
 }
 
@@ -36,7 +36,7 @@ function convertToEntry({ title, chartText, reason }) {
     }
     return { status: 'new', ...conversion };
   } catch (error) {
-    return { status: 'unreadable', reason: getReason(error) };
+    return { status: 'unreadable', reason: getConversionReason(error) };
   }
 }
 

@@ -1,4 +1,4 @@
-import { formatDuration } from '../../domain/transfer/exportFields';
+import { formatSongDuration } from '../../domain/transfer/exportFields';
 import {
   formatBreak,
   formatDateAndVenue,
@@ -39,7 +39,7 @@ function renderSong(entry, t) {
     </div>
     ${renderText('span', 'key', entry.key)}
     <span class="tempo">${song.bpm ? t('chart.bpm', { bpm: song.bpm }) : ''}</span>
-    <span class="duration">${entry.isEstimated ? '~' : ''}${formatDuration(entry.durationSec)}</span>
+    <span class="duration">${entry.isEstimated ? '~' : ''}${formatSongDuration(entry.durationSec)}</span>
   </div>`;
 }
 

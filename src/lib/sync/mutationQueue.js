@@ -35,7 +35,7 @@ export async function loadMutationQueue({ database, tables, createId }, mirrors,
     );
   }
 
-  function forgetMutation(mutation) {
+  function evictMutation(mutation) {
     mutationsByKey.delete(getKey(mutation));
     reportChange(mutation);
   }
@@ -63,14 +63,14 @@ export async function loadMutationQueue({ database, tables, createId }, mirrors,
         const queuedMutations = mutations.filter(isQueued);
         const records = queuedMutations.map((mutation) => [getKey(mutation), null]);
         database.bufferRecords(tables.mutations, records);
-        queuedMutations.forEach(forgetMutation);
+        queuedMutations.forEach(evictMutation);
       }),
 
     discardMutation: (mutation) =>
       runExclusively(async () => {
         if (!isQueued(mutation)) return;
         await database.writeRecords(tables.mutations, [[getKey(mutation), null]]);
-        forgetMutation(mutation);
+        evictMutation(mutation);
       }),
 
     /** Moves the content of `mutation` from the queue to the refusals. */
@@ -82,7 +82,7 @@ export async function loadMutationQueue({ database, tables, createId }, mirrors,
         await database.writeRecords(tables.refusals, [[id, refusal]]);
         await database.writeRecords(tables.mutations, [[getKey(mutation), null]]);
         refusals = [...refusals.filter((other) => other.id !== id), refusal];
-        forgetMutation(mutation);
+        evictMutation(mutation);
       }),
 
     dismissRefusal(id) {

@@ -5,7 +5,7 @@ import { createDraft, EMPTY_DRAFT, parseStoredDraft } from '../../domain/editor/
 import { parseSections } from '../../domain/song/songSchema';
 import { createEditorStore } from './editorStore';
 
-function createSession({ song, storedDraft, draftKey, createId }) {
+function createEditorSession({ song, storedDraft, draftKey, createId }) {
   const savedDraft = song ? createDraft(song) : EMPTY_DRAFT;
   return {
     id: createId(),
@@ -40,7 +40,9 @@ export function useEditorSession(songId) {
       const song = library.getState().songsById[songId];
       const isMissing = Boolean(songId) && song?.deletedAt !== null;
       const storedDraft = parseStoredDraft(storedValue);
-      const session = isMissing ? null : createSession({ song, storedDraft, draftKey, createId });
+      const session = isMissing
+        ? null
+        : createEditorSession({ song, storedDraft, draftKey, createId });
       setResult({ session, isMissing });
     });
     return () => {

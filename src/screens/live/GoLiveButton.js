@@ -49,7 +49,7 @@ export function GoLiveButton({ label, variant }) {
   );
 }
 
-/** Closes with the id of one of `setlists`. The next gig comes first. */
+/** Closes with the id of one of `setlists`. The nearest upcoming setlist comes first. */
 function SetlistPickerSheet({ setlists, closeSheet }) {
   const { t, i18n } = useTranslation();
   const groups = groupSetlists(setlists, formatIsoDate(new Date()), i18n.language);

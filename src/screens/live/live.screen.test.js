@@ -86,7 +86,7 @@ test('the leader jumps to a song from the Setlist tab', async () => {
   await waitForSong('Borrowed Coat');
 });
 
-test('End night leads to a summary whose playing time excludes breaks', async () => {
+test('ending the session leads to a summary whose playing time excludes breaks', async () => {
   const times = { startedAt: getPastTime(65), breakDurationMs: 15 * 60_000 };
   await joinSession(LEADER_INDEX, buildPosition('a b', times));
 

@@ -8,7 +8,7 @@ import { Label } from '../../components/Label';
 import { SPACING } from '../../constants/theme';
 import { useConnectionStore } from '../../contexts/StoresContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { formatDuration } from '../../lib/formatting';
+import { formatSetlistDuration } from '../../lib/formatting';
 
 /** The sync state, totals and notes above a setlist's running order. */
 export function SetlistSummary({ setlist, runningOrder }) {
@@ -23,7 +23,7 @@ export function SetlistSummary({ setlist, runningOrder }) {
         <View style={styles.totals}>
           <Total value={songCount} label={t('setlists.view.songs', { count: songCount })} />
           <Total value={setCount} label={t('setlists.view.sets', { count: setCount })} />
-          <Total value={formatDuration(runningOrder, t)} label={t('setlists.view.total')} />
+          <Total value={formatSetlistDuration(runningOrder, t)} label={t('setlists.view.total')} />
         </View>
         {Boolean(setlist.notes) && (
           <View style={styles.notes}>

@@ -10,7 +10,7 @@ import { useConnectionStore } from '../../contexts/StoresContext';
 import { ConflictRow, InvalidDocumentRow, RefusalRow } from './IssueRows';
 import { ReadableList } from './ReadableList';
 import { useSyncIssues } from './useSyncIssues';
-import { useWaitingCount } from './useWaitingCount';
+import { useQueuedCount } from './useQueuedCount';
 
 const ROW_COMPONENTS = {
   conflicts: ConflictRow,
@@ -22,13 +22,13 @@ export function SyncIssuesScreen({ navigation }) {
   const { t } = useTranslation();
   const issues = useSyncIssues();
   const isOnline = useConnectionStore((state) => state.isOnline);
-  const waitingCount = useWaitingCount();
+  const queuedCount = useQueuedCount();
 
   return (
     <Screen>
       <StackHeader
         title={t('sync.issues.title')}
-        subtitle={isOnline ? null : t('sync.status.offline', { count: waitingCount })}
+        subtitle={isOnline ? null : t('sync.status.offline', { count: queuedCount })}
       />
       {issues.issueCount > 0 || issues.hasStorageError ? (
         <ReadableList

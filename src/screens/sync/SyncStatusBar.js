@@ -12,7 +12,7 @@ import { useConnectionStore } from '../../contexts/StoresContext';
 import { getSyncStatus } from '../../domain/conflicts/getSyncStatus';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useSyncIssues } from './useSyncIssues';
-import { useWaitingCount } from './useWaitingCount';
+import { useQueuedCount } from './useQueuedCount';
 
 /** An ordinary online save ends sooner than this, and so never shows the bar. */
 const SENDING_DELAY_MS = 4000;
@@ -37,7 +37,7 @@ export function SyncStatusBar() {
   const status = getSyncStatus({ isOnline, hasStorageError, issueCount, ...queue });
   if (!status) return null;
 
-  const count = status === 'issues' ? issueCount : queue.waitingCount;
+  const count = status === 'issues' ? issueCount : queue.queuedCount;
   const message = t(`sync.status.${status}`, { count });
   const style = [styles.bar, { paddingLeft: left + SPACING.lg, paddingRight: right + SPACING.lg }];
   const summary = (
@@ -67,32 +67,32 @@ export function SyncStatusBar() {
       {summary}
       {status === 'progress' && (
         <View style={styles.progress}>
-          <ProgressBar label={message} fraction={1 - queue.waitingCount / queue.peakCount} />
+          <ProgressBar label={message} fraction={1 - queue.queuedCount / queue.peakCount} />
         </View>
       )}
     </View>
   );
 }
 
-/** Returns the `{ waitingCount, peakCount, isDelayed }` of `getSyncStatus`. */
+/** Returns the `{ queuedCount, peakCount, isDelayed }` of `getSyncStatus`. */
 function useQueueProgress() {
-  const waitingCount = useWaitingCount();
-  const isWaiting = waitingCount > 0;
+  const queuedCount = useQueuedCount();
+  const hasQueuedChanges = queuedCount > 0;
   const [peakCount, setPeakCount] = useState(0);
   const [isDelayed, setIsDelayed] = useState(false);
-  if (waitingCount > peakCount) setPeakCount(waitingCount);
+  if (queuedCount > peakCount) setPeakCount(queuedCount);
 
   useEffect(() => {
-    if (!isWaiting) return undefined;
+    if (!hasQueuedChanges) return undefined;
     const timeoutId = setTimeout(() => setIsDelayed(true), SENDING_DELAY_MS);
     return () => {
       clearTimeout(timeoutId);
       setIsDelayed(false);
       setPeakCount(0);
     };
-  }, [isWaiting]);
+  }, [hasQueuedChanges]);
 
-  return { waitingCount, peakCount, isDelayed };
+  return { queuedCount, peakCount, isDelayed };
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -8,7 +8,7 @@ import {
   MIN_BPM,
 } from '../../../../functions/shared/limits';
 import { validateDraft } from '../../../domain/editor/songDraft';
-import { formatDuration } from '../../../domain/transfer/exportFields';
+import { formatSongDuration } from '../../../domain/transfer/exportFields';
 import { useDraft } from '../editorStore';
 
 /** Returns a message for each field that the last save refused and that is still invalid. */
@@ -23,7 +23,7 @@ export function useFieldErrors(store) {
     title: fields.title.trim() === '' ? t('editor.invalid.title') : lengthMessage,
     artist: lengthMessage,
     bpm: t('editor.invalid.bpm', { min: MIN_BPM, max: MAX_BPM }),
-    durationSec: t('editor.invalid.duration', { max: formatDuration(MAX_DURATION_SEC) }),
+    durationSec: t('editor.invalid.duration', { max: formatSongDuration(MAX_DURATION_SEC) }),
     notes: t('common.maxLength', { maxLength: MAX_NOTES_LENGTH }),
   };
   const { invalidFields } = validateDraft({ fields, sections: [] });

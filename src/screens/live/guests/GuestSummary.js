@@ -12,7 +12,7 @@ import { TipSection } from './TipSection';
 import { useGuestStore } from './useGuestStore';
 import { useSongMatcher } from './useSongMatcher';
 
-/** The guests' part of a show's summary. A section without content is left out. */
+/** The guests' part of a live session's summary. A section without content is left out. */
 export function GuestSummary({ sessionId }) {
   const requests = useGuestStore(sessionId, (state) => state.requests);
   const polls = useGuestStore(sessionId, (state) => state.polls);

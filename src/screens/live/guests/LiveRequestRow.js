@@ -10,7 +10,7 @@ import { useGuestAccess } from './useGuestAccess';
 import { useGuestActions } from './useGuestActions';
 import { useQueueMenuItems } from './useQueueMenuItems';
 
-/** A new or accepted request group during the show, with the leader's controls. */
+/** A new or accepted request group during the live session, with the leader's controls. */
 export function LiveRequestRow({ group }) {
   const { isLeader } = useGuestAccess();
   const status = useSongStatusText(group.song);

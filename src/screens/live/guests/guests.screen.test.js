@@ -122,7 +122,7 @@ test.each([
   expect(labels.filter((label) => screen.queryByLabelText(label))).toEqual(expectedLabels);
 });
 
-test('correcting a tip after the show updates the total of its currency', async () => {
+test('correcting a tip of an ended session updates the total of its currency', async () => {
   const tips = [
     { status: 'paid' },
     { status: 'failed', currency: 'GBP', amountMinor: 500, providerRef: 'TUTTI-7B21FE' },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../constants/theme';
 import { getSectionName } from '../../../domain/layout/sectionText';
-import { formatDuration } from '../../../domain/transfer/exportFields';
+import { formatSongDuration } from '../../../domain/transfer/exportFields';
 import { formatCalendarDate, formatSetName } from '../../../lib/formatting';
 import { ChartExcerpt } from './ChartExcerpt';
 import { ComparisonCard } from './ComparisonCard';
@@ -60,7 +60,7 @@ function SideContent({ difference: { kind, fieldName }, value, width }) {
 }
 
 function formatFieldValue(fieldName, value, language) {
-  if (fieldName === 'durationSec') return formatDuration(value);
+  if (fieldName === 'durationSec') return formatSongDuration(value);
   return fieldName === 'date' ? formatCalendarDate(value, language) : value;
 }
 
