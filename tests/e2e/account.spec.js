@@ -59,6 +59,8 @@ test('an unreachable sign-in service shows its cause', async ({ page }) => {
 
 test('a sign-in with no answer offers a retry after 15 s', async ({ page }) => {
   const unansweredRequest = new Promise((resolve) => page.route(SIGN_IN_URL_PATTERN, resolve));
+  // On a machine without a network, the Auth SDK would give up by itself after 5 s.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: true }));
   await page.clock.install();
   await openApp(page);
   await submitSignIn(page, await seedUser());
