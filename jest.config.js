@@ -25,7 +25,12 @@ module.exports = {
     {
       ...commonConfig,
       displayName: 'backend',
-      testMatch: ['<rootDir>/tests/{rules,functions,sync}/**/*.test.js'],
+      testMatch: ['<rootDir>/tests/{rules,functions}/**/*.test.js'],
+    },
+    {
+      ...commonConfig,
+      displayName: 'sync',
+      testMatch: ['<rootDir>/tests/sync/**/*.test.js'],
       resolver: RESOLVER_PATH,
       setupFiles: [NETWORK_SETUP_PATH],
     },

@@ -47,7 +47,7 @@ function printAddresses(isLanEnabled) {
     ? 'scan the QR code below with Expo Go'
     : 'restart with "npm run dev -- --lan"';
   console.log(`
-  Browser preview   ${PREVIEW_ORIGIN}
+  Browser preview   ${PREVIEW_ORIGIN} (the first load takes about a minute)
   A second device   ${PREVIEW_ORIGIN}/?device=2
   Phone             ${phoneHint}
   Guest pages       ${HOSTING_ORIGIN}/g/… (the link is in a live show's Guests panel)

@@ -1,4 +1,5 @@
 import { browserLocalPersistence } from 'firebase/auth';
+import { BackHandler } from 'react-native';
 import { deviceServices } from '../../src/lib/device/deviceServices';
 import { keyEvents } from '../../src/lib/device/keyEvents';
 import { createEmulatorClients } from '../emulatorClients';
@@ -15,6 +16,9 @@ const queryParameters = new URLSearchParams(window.location.search);
 const deviceName = `tutti-${queryParameters.get('device') ?? 'default'}`;
 const ports = { ...EMULATOR_PORTS, ...JSON.parse(queryParameters.get('ports')) };
 const host = window.location.hostname === 'localhost' ? LOOPBACK_HOST : window.location.hostname;
+
+// react-native-web logs an error for each subscription to Android's Back.
+BackHandler.addEventListener = () => ({ remove() {} });
 
 export const isSwitcherVisible = queryParameters.get('switcher') !== 'off';
 

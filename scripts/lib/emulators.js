@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import readline from 'node:readline';
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulatorConfig';
+import { EMULATOR_PORTS, PROJECT_ID } from '../../dev/emulatorConfig';
 import firebaseConfig from '../../firebase.json';
 import { assertEmulatorPrerequisites, assertPortsAvailable } from './prerequisites';
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY, spawnCommand } from './processes';
@@ -12,8 +12,8 @@ const LOG_PATH = path.join(OUTPUT_DIRECTORY, 'emulators.log');
 const READY_MESSAGE = 'All emulators ready';
 
 /**
- * Starts the emulators, registers their shutdown with `addCleanup`, and resolves when they are
- * ready. With `dataDirectory`, they load their data from it and save it there on shutdown.
+ * Starts the emulators and resolves with the function that stops them, which it also passes to
+ * `addCleanup`. With `dataDirectory`, they load their data from it and save it there on shutdown.
  */
 export async function startEmulators({ addCleanup, dataDirectory, isLanEnabled = false }) {
   assertEmulatorPrerequisites();
@@ -32,10 +32,11 @@ export async function startEmulators({ addCleanup, dataDirectory, isLanEnabled =
     env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
   });
   const exit = once(child, 'exit');
-  addCleanup(() => {
+  function stopEmulators() {
     child.kill('SIGINT');
     return exit;
-  });
+  }
+  addCleanup(stopEmulators);
 
   const logStream = fs.createWriteStream(LOG_PATH);
   child.stdout.pipe(logStream, { end: false });
@@ -46,13 +47,7 @@ export async function startEmulators({ addCleanup, dataDirectory, isLanEnabled =
     });
     exit.then(() => reject(new Error(`The emulators did not start. See ${LOG_PATH}.`)), reject);
   });
-}
-
-/** The emulator keeps the queries of disconnected clients, so commits slow down as data grows. */
-export async function clearFirestore() {
-  const url = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}.`);
+  return stopEmulators;
 }
 
 /** The CLI has no host flag, so LAN access takes a copy of firebase.json with other hosts. */

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStores } from '../contexts/StoresContext';
 import { useAsyncAction } from './useAsyncAction';
 import { useOverlays } from './useOverlays';
 
@@ -13,6 +14,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, onDiscard) {
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlays();
   const isDisabledRef = useRef(false);
+  const { closeAllSheets } = useStores().overlay.getState();
 
   const [confirmRemoval] = useAsyncAction(async (navigationAction) => {
     const isConfirmed = await requestConfirmation({
@@ -34,5 +36,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, onDiscard) {
 
   return function disableGuard() {
     isDisabledRef.current = true;
+    // Back during a slow save has opened the confirmation, which no longer applies.
+    closeAllSheets();
   };
 }

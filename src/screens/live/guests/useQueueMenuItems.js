@@ -12,7 +12,9 @@ export function useQueueMenuItems(song) {
   const queueSong = useLiveStore((state) => state.queueSong);
   const [queueAtPlacement] = useAsyncAction(async (placement) => {
     await queueSong(song.id, placement);
-    showToast({ message: t(`guests.queued.${placement}`, { title: song.title }) });
+    // The next song is already on screen, and a toast would cover the current one.
+    if (placement === 'endOfSet')
+      showToast({ message: t('guests.queuedAtSetEnd', { title: song.title }) });
   });
 
   if (!song) return [];
