@@ -10,15 +10,15 @@ const DEADLINE_MARGIN_MS = 500;
 const CONTENTION_CODES = ['permission-denied', 'failed-precondition', 'aborted'];
 const MAX_ATTEMPT_COUNT = 2;
 
-function assertWritable(session, { userId, expectedVersion }) {
+function assertWritable(session, { userId, session: baseSession }) {
   if (!session || session.state === 'ended') {
     throw createReasonError('sessionEnded', 'The band has no active session');
   }
   if (session.leaderId !== userId) {
     throw createReasonError('notLeader', `userId ${userId} is not leaderId ${session.leaderId}`);
   }
-  if (session.version !== expectedVersion) {
-    const message = `version ${session.version} is not expectedVersion ${expectedVersion}`;
+  if (session.version !== baseSession.version) {
+    const message = `version ${session.version} is not baseSession.version ${baseSession.version}`;
     throw createReasonError('sessionChanged', message);
   }
 }
@@ -36,11 +36,7 @@ export function createLiveWriter(context, { api, userId, getSession, onSession }
 
   function commitWrite(write, createPatch) {
     const nowMs = getServerTimeMs();
-    const request = api.updateSession({ ...write, nowMs }, (patchContext) => {
-      onSession(patchContext.session);
-      assertWritable(patchContext.session, write);
-      return createPatch(patchContext);
-    });
+    const request = api.updateSession({ ...write, nowMs }, createPatch);
     const timeoutMs = Math.max(0, write.deadlineMs - nowMs) + DEADLINE_MARGIN_MS;
     return connectionMonitor.watchRequest(withTimeout(request, timeoutMs));
   }
@@ -52,7 +48,7 @@ export function createLiveWriter(context, { api, userId, getSession, onSession }
       const isContended = CONTENTION_CODES.includes(error.code);
       if (!isContended && !isConnectionError(error)) throw error;
 
-      const session = await withTimeout(api.fetchSession(write.sessionId), probeTimeoutMs);
+      const session = await withTimeout(api.fetchSession(write.session.id), probeTimeoutMs);
       onSession(session);
       if (session?.lastMutationId === write.mutationId) return;
       assertWritable(session, write);
@@ -73,8 +69,7 @@ export function createLiveWriter(context, { api, userId, getSession, onSession }
         userId,
         deadlineMs,
         mutationId: createId(),
-        sessionId: session?.id,
-        expectedVersion: session?.version,
+        session,
       };
       assertWritable(session, write);
       await sendWrite(write, createPatch);

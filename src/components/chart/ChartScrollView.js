@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useDeviceSettingsStore } from '../../contexts/StoresContext';
@@ -24,23 +25,29 @@ export function ChartScrollView({
   scrollProps,
 }) {
   const [size, handleLayout] = useLayoutSize();
+  const ownRef = useRef(null);
+  const scrollViewRef = scrollProps?.ref ?? ownRef;
   const isTablet = useIsTablet();
   const textScale = useDeviceSettingsStore((state) => state.textScale);
   const { song, role, display, sections } = chart;
   const isDrums = role === 'drums';
   const isEmpty = sections.length === 0;
 
-  // The measured view outlives the keyed ScrollView, so the next song is drawn in its first frame.
+  // The next song reuses this one's views, which is faster than mounting a new chart.
+  useLayoutEffect(() => {
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [chart.id, scrollViewRef]);
+
   return (
     <View testID="chart-viewport" style={styles.viewport} onLayout={handleLayout}>
       <ScrollView
-        key={chart.id}
+        ref={scrollViewRef}
         tabIndex={0}
         contentContainerStyle={styles.content}
         {...scrollProps}
       >
         {header}
-        {isDrums && <Metronome bpm={song.bpm} timeSig={song.timeSig} />}
+        {isDrums && <Metronome key={chart.id} bpm={song.bpm} timeSig={song.timeSig} />}
         {!isDrums && !isEmpty && <KeySummary display={display}>{chordControls}</KeySummary>}
         <ChartNotes chart={chart} />
         {isEmpty && <EmptyChart isDamaged={chart.isDamaged}>{emptyAction}</EmptyChart>}

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect } from 'react';
 import { BackHandler } from 'react-native';
 import { useOverlayStore } from '../../contexts/StoresContext';
 
@@ -23,5 +23,6 @@ export function useSheetLifecycle({ isDismissible }) {
     return () => subscription.remove();
   }, [closeSheet, id, isDismissible]);
 
-  return { id, isClosing };
+  // Deferred, so that the edit that closed the sheet is painted before the exit animation starts.
+  return { id, isClosing: useDeferredValue(isClosing) };
 }

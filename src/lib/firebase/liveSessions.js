@@ -79,14 +79,14 @@ export function createLiveSessionApi({ firestore, firestoreLite }, bandId) {
     },
 
     /**
-     * In one transaction, reads a session and writes the fields that
+     * In one transaction, writes the next version of `session` with the fields that
      * `createPatch({ session, transaction, sessionReference, mutationId })` resolves with, unless
-     * that is null. Resolves with the resulting session, in which `nowMs` estimates the new times.
+     * that is null. The rules refuse it if `session` is outdated, which saves the round trip of a
+     * read. Resolves with the resulting session, in which `nowMs` estimates the new times.
      */
-    updateSession({ sessionId, mutationId, deadlineMs, nowMs }, createPatch) {
-      const sessionReference = doc(sessions, sessionId);
-      async function readAndWrite(transaction) {
-        const session = parseSession(readSnapshot(await transaction.get(sessionReference)));
+    updateSession({ session, mutationId, deadlineMs, nowMs }, createPatch) {
+      const sessionReference = doc(sessions, session.id);
+      async function writePatch(transaction) {
         const patch = await createPatch({ session, transaction, sessionReference, mutationId });
         if (!patch) return session;
         const fields = { ...patch, version: session.version + 1, lastMutationId: mutationId };
@@ -97,7 +97,7 @@ export function createLiveSessionApi({ firestore, firestoreLite }, bandId) {
         });
         return { ...session, ...fields, ...getTimeFields(session, patch, nowMs) };
       }
-      return runTransaction(firestoreLite, readAndWrite, { maxAttempts: 1 });
+      return runTransaction(firestoreLite, writePatch, { maxAttempts: 1 });
     },
 
     /** Adds to `transaction` the replacement of a setlist by `getReplacement(setlist)`. */

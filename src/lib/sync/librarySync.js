@@ -60,12 +60,16 @@ export function startLibrarySync(appContext, scope, onView) {
     publishView();
   }
 
+  async function loadCollection(name) {
+    mirrors[name] = await loadMirror(context, name, handleMirrorChange);
+    changedIds[name] = new Set(mirrors[name].getDocumentIds());
+  }
+
   async function loadLibrary() {
-    for (const name of COLLECTION_NAMES) {
-      mirrors[name] = await loadMirror(context, name, handleMirrorChange);
-      changedIds[name] = new Set(mirrors[name].getDocumentIds());
-    }
-    queue = await loadMutationQueue(context, mirrors, markChanged);
+    [queue] = await Promise.all([
+      loadMutationQueue(context, mirrors, markChanged),
+      ...COLLECTION_NAMES.map(loadCollection),
+    ]);
     if (signal.aborted) return;
     for (const { collectionName, documentId } of queue.getMutations()) {
       changedIds[collectionName].add(documentId);

@@ -8,14 +8,17 @@ const READ_CHUNK_SIZE = 500;
 const READ_RETRY_DELAY_MS = 500;
 
 /**
- * Reads and writes the tables of storedFormats.js in `storage` (AsyncStorage). Operations run in
- * call order, and a failed write rejects with the reason "storageFailed". In `records`, an array of `[id, value]`,
- * a null value removes the record. `onFlush({ hasFailed })` follows each background write.
+ * Reads and writes the tables of storedFormats.js in `storage` (AsyncStorage). Writes run in call
+ * order and reject with the reason "storageFailed". Reads wait for earlier writes, but not for each
+ * other. In `records`, an array of `[id, value]`, a null value removes the record.
+ * `onFlush({ hasFailed })` follows each background write.
  */
 export function createLocalDatabase(storage, onFlush) {
   const runInOrder = pLimit(1);
   const bufferedValues = new Map();
   let isFlushQueued = false;
+
+  const waitForWrites = () => runInOrder(() => null);
 
   function runWrite(operation) {
     return runInOrder(operation).catch((error) => {
@@ -26,7 +29,8 @@ export function createLocalDatabase(storage, onFlush) {
   /** Retries until `readValue` succeeds: to go on without the stored queue would overwrite edits. */
   async function runRead(readValue) {
     try {
-      return await runInOrder(readValue);
+      await waitForWrites();
+      return await readValue();
     } catch {
       await new Promise((resolve) => setTimeout(resolve, READ_RETRY_DELAY_MS));
       return runRead(readValue);

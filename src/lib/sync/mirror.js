@@ -6,9 +6,11 @@ const INITIAL_CHECKPOINT = { cursorMicros: 0, hasSynced: false };
  */
 export async function loadMirror({ database, tables }, collectionName, onChange) {
   const table = tables[collectionName];
-  const { records: documentsById, corruptIds } = await database.readTable(table);
-  let checkpoint =
-    (await database.readRecord(tables.checkpoints, collectionName)) ?? INITIAL_CHECKPOINT;
+  const [{ records: documentsById, corruptIds }, storedCheckpoint] = await Promise.all([
+    database.readTable(table),
+    database.readRecord(tables.checkpoints, collectionName),
+  ]);
+  let checkpoint = storedCheckpoint ?? INITIAL_CHECKPOINT;
 
   const getVersion = (id) => documentsById.get(id)?.version ?? 0;
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ChordDiagramStrip } from '../../components/chart/ChordDiagramStrip';
@@ -12,7 +12,9 @@ export function ChartHeader({ chart: { song, setItem, role, sections }, onChange
   const { t } = useTranslation();
   const navigation = useNavigation();
   const areDiagramsVisible = useDeviceSettingsStore((state) => state.areDiagramsVisible);
-  const chords = useMemo(() => listChords(sections), [sections]);
+  // The diagrams follow a transpose in a background render, after the chart.
+  const deferredSections = useDeferredValue(sections);
+  const chords = useMemo(() => listChords(deferredSections), [deferredSections]);
   return (
     <>
       {song.syncState === 'conflict' && (

@@ -3,7 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** In list heights. It is small because every mounted cell re-renders when its index shifts. */
-const IDLE_WINDOW_SIZE = 3;
+const IDLE_WINDOW_SIZE = 2;
 /** The rows that a phone in landscape shows. */
 const MIN_VISIBLE_ROW_COUNT = 4;
 
@@ -26,7 +26,7 @@ export function useDragWindow() {
   const onIndexChange = useCallback(
     ({ index }) => {
       'worklet';
-      const screenCount = Math.floor(Math.abs(index - startIndex.get()) / MIN_VISIBLE_ROW_COUNT);
+      const screenCount = Math.ceil(Math.abs(index - startIndex.get()) / MIN_VISIBLE_ROW_COUNT);
       scheduleOnRN(setWindowSize, IDLE_WINDOW_SIZE + 2 * screenCount);
     },
     [startIndex],
