@@ -55,10 +55,8 @@ export function diffEntries(myEntries, theirEntries, { contextCount = 0 } = {}) 
     if (!isIncluded || isHunkStart || groups.at(-1).length === MAX_HUNK_LENGTH) groups.push([]);
     if (isIncluded) groups.at(-1).push(pair);
   });
-  return groups
-    .filter(hasChange)
-    .map((group) => ({
-      mine: listSideEntries(group, 'mine'),
-      theirs: listSideEntries(group, 'theirs'),
-    }));
+  return groups.filter(hasChange).map((group) => ({
+    mine: listSideEntries(group, 'mine'),
+    theirs: listSideEntries(group, 'theirs'),
+  }));
 }
