@@ -19,8 +19,8 @@ export function useLibraryExport() {
       showToast({ tone: 'error', message: t('library.export.notDownloaded') });
       return;
     }
-    const { bytes, skippedSongs } = exportLibrary(songs);
-    const fileName = createFileName(stores.band.getState().band?.name ?? 'Tutti', 'zip');
+    const { bytes, skippedSongs } = await exportLibrary(songs);
+    const fileName = createFileName(stores.band.getState().band?.name ?? '', 'zip');
     await sharing.shareFile({ fileName, content: bytes, mimeType: 'application/zip' });
     if (skippedSongs.length > 0) {
       const titles = skippedSongs.map((song) => song.title).join(', ');

@@ -6,3 +6,11 @@ export class ConversionError extends Error {
     this.reason = reason;
   }
 }
+
+/** Returns the `reason` of a ConversionError, and rethrows any other `error`. */
+export function getConversionReason(error) {
+  if (error instanceof ConversionError) {
+    return error.reason;
+  }
+  throw error;
+}

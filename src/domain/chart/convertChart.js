@@ -1,5 +1,6 @@
 import { MAX_CHART_LENGTH, MAX_TITLE_LENGTH } from '../../../functions/shared/limits';
 import { isChordToken } from '../chords/parseChord';
+import { parseSongName } from '../song/songName';
 import { DEFAULT_TIME_SIG, songContentSchema } from '../song/songSchema';
 import { convertToSoundingPitch, listChords } from './capo';
 import { ConversionError } from './ConversionError';
@@ -7,7 +8,6 @@ import { parseChart } from './parseChart';
 
 const DEFAULT_TITLE = 'Untitled';
 const DEFAULT_FIELDS = {
-  artist: null,
   bpm: null,
   timeSig: DEFAULT_TIME_SIG,
   durationSec: null,
@@ -25,18 +25,28 @@ function validateSong(song) {
   return data;
 }
 
+/** Returns the title and the artist, taking from `fileStem` what `metadata` lacks. */
+function resolveName(metadata, fileStem) {
+  const fileFields = parseSongName(fileStem.trim().slice(0, MAX_TITLE_LENGTH).trim(), metadata);
+  const { title, isNameOrderAssumed = false } = metadata.title ? metadata : fileFields;
+  const artist = metadata.artist ?? fileFields.artist ?? null;
+  return { title: title || DEFAULT_TITLE, artist, isNameOrderAssumed };
+}
+
 /**
  * Converts pasted or imported text into a song. With `isCapoApplied` false, a stated capo is
- * ignored and the chords are stored as written. Returns:
+ * ignored and the chords are stored as written. `fileStem`, a file name without its extension, is
+ * the fallback for the title and the artist. Returns:
  * - `song`: content that satisfies `songContentSchema`, at sounding pitch;
  * - `sections`: `song.sections` as an array;
  * - `statedFields`: only the fields that the text states, as written;
  * - `isKeyInferred`, and `shapesKey`, the key of the chords as written;
+ * - `isNameOrderAssumed`: the title and artist come from "A - B", and could be the other way round;
  * - `unparseableChords`: the distinct chords that will never be transposed.
  *
  * @throws {ConversionError} with reason "empty", "tooLong", "tooLarge" or "notesTooLong".
  */
-export function convertChart(chartText, { isCapoApplied = true, fallbackTitle = '' } = {}) {
+export function convertChart(chartText, { isCapoApplied = true, fileStem = '' } = {}) {
   if (chartText.length > MAX_CHART_LENGTH) {
     const message = `chartText.length ${chartText.length} exceeds ${MAX_CHART_LENGTH}`;
     throw new ConversionError('tooLong', message);
@@ -45,7 +55,8 @@ export function convertChart(chartText, { isCapoApplied = true, fallbackTitle = 
   if (writtenSections.length === 0 && !metadata.title) {
     throw new ConversionError('empty', 'chartText has no title, lyrics or chords');
   }
-  const { displayCapo = 0, ...statedFields } = metadata;
+  const { displayCapo = 0, isNameOrderAssumed, ...statedFields } = metadata;
+  const name = resolveName(metadata, fileStem);
   const statedCapo = statedFields.capo ?? 0;
   const { shapesKey, ...sounding } = convertToSoundingPitch(
     writtenSections,
@@ -57,8 +68,9 @@ export function convertChart(chartText, { isCapoApplied = true, fallbackTitle = 
     : { key: shapesKey, sections: writtenSections, capo: 0 };
   const song = validateSong({
     ...DEFAULT_FIELDS,
-    title: fallbackTitle.trim().slice(0, MAX_TITLE_LENGTH) || DEFAULT_TITLE,
     ...statedFields,
+    title: name.title,
+    artist: name.artist,
     key,
     capo: capo || displayCapo,
     sections: JSON.stringify(sections),
@@ -69,6 +81,7 @@ export function convertChart(chartText, { isCapoApplied = true, fallbackTitle = 
     statedFields,
     isKeyInferred: !statedFields.key,
     shapesKey,
+    isNameOrderAssumed: name.isNameOrderAssumed,
     unparseableChords: [...new Set(listChords(sections))].filter((chord) => !isChordToken(chord)),
   };
 }

@@ -29,6 +29,15 @@ test('a key that the text does not state is inferred', () => {
   expect(convertChart('Am Dm E Am')).toMatchObject({ song: { key: 'Am' }, isKeyInferred: true });
 });
 
+test('fileStem supplies the artist of a chart that states only its title', () => {
+  const { song } = convertChart('{title: Home}', { fileStem: 'Owls - Home' });
+  expect(song).toMatchObject({ title: 'Home', artist: 'Owls' });
+});
+
+test('a fileStem that does not name the stated title supplies no artist', () => {
+  expect(convertChart('{title: Home}', { fileStem: 'Wedding - Saturday' }).song.artist).toBeNull();
+});
+
 test('each unparseable chord is reported once', () => {
   expect(convertChart('[Em]La [H7]la [H7]la [N.C.]la').unparseableChords).toEqual(['H7']);
 });

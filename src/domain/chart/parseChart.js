@@ -8,7 +8,8 @@ import { convertPreamble } from './parser/preamble';
 /**
  * Reads chords over lyrics, inline chords, ChordPro and OnSong, in any mix, and never throws.
  * Returns `{ metadata, sections }` with the chords as written. `metadata` has only what the text
- * states of: title, artist, key, capo, displayCapo, bpm, timeSig, durationSec and notes.
+ * states of: title, artist, key, capo, displayCapo, bpm, timeSig, durationSec and notes, and
+ * the `isNameOrderAssumed` of `parseSongName`.
  *
  * @example parseChart('Key: G\n[Chorus]\nG\nCarry me home').metadata // { key: 'G' }
  */

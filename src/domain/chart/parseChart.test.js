@@ -13,6 +13,12 @@ describe('headers', () => {
     ['Aranağme (2 kez)', 'other', 'Aranağme', 2],
     ['Final', 'outro', 'Final', 1],
     ['Final Chorus', 'chorus', 'Final Chorus', 1],
+    ['V1:', 'verse', 'V1', 1],
+    ['2.', 'verse', '2.', 1],
+    ['Ch:', 'chorus', 'Ch', 1],
+    ['Instr.', 'solo', 'Instr.', 1],
+    ['Meyan', 'bridge', 'Meyan', 1],
+    ['Repeat chorus and fade', 'chorus', 'Repeat chorus and fade', 1],
     ['**Bridge**', 'bridge', 'Bridge', 1],
     ['-- Solo --', 'solo', 'Solo', 1],
     ['(Nakarat x2)', 'chorus', 'Nakarat', 2],
@@ -53,6 +59,12 @@ describe('stated fields', () => {
     ['Capo 2nd fret', { capo: 2 }],
     ['Capo on the third fret', { capo: 3 }],
     ['(Capo IV)', { capo: 4 }],
+    ['Play with capo on 3rd fret', { capo: 3 }],
+    ['Key: G (capo 2)', { key: 'G', capo: 2 }],
+    ['Key:\nG\nCapo:\n2nd fret', { key: 'G', capo: 2 }],
+    ['**Key:** G', { key: 'G' }],
+    ['♩ = 96', { bpm: 96 }],
+    ['Söyleyen: Örnek Grup', { artist: 'Örnek Grup' }],
     ['No capo', { capo: 0 }],
     ['Kapo: 3. perde', { capo: 3 }],
     ['{comment: Capo 5}', { capo: 5 }],
@@ -84,6 +96,7 @@ describe('stated fields', () => {
     'D D DU',
     'Chords used: G C D Em',
     'Söz - Müzik: Anonim',
+    'Difficulty: easy\nLast edit on Mar 3, 2021',
   ])('%s is kept in the notes', (text) => {
     expect(parseChart(`${text}\n\nG\nLa la`).metadata).toEqual({ notes: text });
   });
@@ -122,6 +135,8 @@ describe('lines', () => {
     ['C/// G...', ['C', 'G']],
     ['(Am, G)', ['Am', 'G']],
     ['|:Am |G:|', ['Am', 'G']],
+    ['G↓  D↓', ['G', 'D']],
+    ['C  G/b', ['C', 'G/B']],
     ['D(hold)', ['D']],
     ['G  (let it ring out)', ['G']],
     ['Em  H7', ['Em', 'H7']],
@@ -131,6 +146,10 @@ describe('lines', () => {
 
   test('a chord-only line keeps its other marks in their columns', () => {
     expect(parseLines('| Am - G | x2')[0].text).toBe('|    -   | x2');
+  });
+
+  test('a bracketed bar line loses its brackets', () => {
+    expect(parseLines('[G] [/] [|]')[0].text).toBe('  / |');
   });
 
   test.each([
@@ -146,6 +165,8 @@ describe('lines', () => {
   test.each([
     ['lone carriage returns', 'G   D\rOne two'],
     ['zero-width characters', '\u200bG \u200d  D\nOne\u2060 two'],
+    ['page breaks', 'G   D\nOne two\nPAGE_BREAK'],
+    ['underscores between chords', 'G___D\nOne two'],
     ['Unicode line separators', 'G   D\u2028One two'],
   ])('%s change nothing', (_, chartText) => {
     expect(parseChart(chartText)).toEqual(parseChart('G   D\nOne two'));

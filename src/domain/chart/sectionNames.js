@@ -4,14 +4,15 @@ import { foldText } from '../text/foldText';
 /** The folded English and Turkish words for each section name. A space also matches "-" or "". */
 const ALIASES_BY_NAME = {
   intro: ['intro', 'introduction', 'giris', 'giris muzigi'],
-  verse: ['verse', 'kita', 'dortluk'],
-  chorus: ['chorus', 'refrain', 'nakarat', 'nak'],
-  bridge: ['bridge', 'middle 8', 'middle eight', 'kopru'],
+  verse: ['verse', 'v', 'kita', 'dortluk'],
+  chorus: ['chorus', 'ch', 'refrain', 'nakarat', 'nak'],
+  bridge: ['bridge', 'middle 8', 'middle eight', 'kopru', 'meyan'],
   solo: ['solo', 'guitar solo', 'gitar solo'],
   pianosolo: ['piano solo', 'keyboard solo', 'klavye solo'],
   basssolo: ['bass solo', 'bas solo'],
   drumsolo: ['drum solo', 'davul solo'],
-  instrumental: ['instrumental', 'enstrumantal'],
+  saxsolo: ['sax solo', 'saksafon solo'],
+  instrumental: ['instrumental', 'instr', 'inst', 'enstrumantal'],
   outro: ['outro', 'ending', 'coda', 'final', 'cikis', 'bitis', 'kapanis'],
   prechorus: ['pre chorus', 'on nakarat', 'nakarat oncesi'],
   postchorus: ['post chorus'],
@@ -66,7 +67,7 @@ export function parseSectionName(label) {
     return { name: foldedLabel, number: '', type: 'other', isKnown: false, isExact: false };
   }
   const [matchedText, ordinal, alias, number] = match;
-  const name = NAME_BY_ALIAS.get(alias.replace(/[ -]/g, ''));
+  const name = NAME_BY_ALIAS.get(alias) ?? NAME_BY_ALIAS.get(alias.replace(/[ -]/g, ''));
   return {
     name,
     number: number ?? ordinal ?? '',

@@ -1,4 +1,5 @@
 export const SEMITONES_PER_OCTAVE = 12;
+export const LETTER_BY_SOLFEGE = { do: 'C', re: 'D', mi: 'E', fa: 'F', sol: 'G', la: 'A', si: 'B' };
 
 const LETTERS_BY_FIFTHS = 'FCGDAEB';
 const NOTE_NAMES = {

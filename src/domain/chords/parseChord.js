@@ -16,9 +16,11 @@ const MODIFIER = [
 const GROUP = `\\((?:${MODIFIER}|${DEGREE})(?:,?(?:${MODIFIER}|${DEGREE}))*\\)`;
 const SUFFIX = `(?:${MAJOR}|${QUALITY})?(?:7M|${EXTENSION})?(?:${MODIFIER}|${GROUP})*`;
 const CHORD_PATTERN = new RegExp(`^(${NOTE})(${SUFFIX})(?:/(${NOTE}))?(\\*{0,3})$`);
-/** The source of a pattern for a chord with no parentheses around it. */
-export const CHORD_SOURCE = `${NOTE}${SUFFIX}(?:/${NOTE})?`;
 const NO_CHORD_PATTERN = /^\(?(?:N\.C\.?|N\/?C|n\.c\.)\)?$/;
+/** A library repeats a few hundred names, and a look-up is much faster than CHORD_PATTERN. */
+const MAX_CACHED_TOKEN_COUNT = 1_000;
+
+const cachedChordTokens = new Set();
 
 /**
  * Returns the parts of `chord`, or null if it is not a chord name. `footnote` holds any trailing
@@ -49,7 +51,14 @@ export function formatChord({ root, suffix, bass, footnote, isParenthesized }) {
 
 /** Returns whether `token` is a chord name or the no-chord mark "N.C.". */
 export function isChordToken(token) {
-  return parseChord(token) !== null || NO_CHORD_PATTERN.test(token);
+  if (cachedChordTokens.has(token)) {
+    return true;
+  }
+  const isChord = parseChord(token) !== null || NO_CHORD_PATTERN.test(token);
+  if (isChord && cachedChordTokens.size < MAX_CACHED_TOKEN_COUNT) {
+    cachedChordTokens.add(token);
+  }
+  return isChord;
 }
 
 /** Returns "diminished", "minor" or "major". A suffix with no third counts as major. */

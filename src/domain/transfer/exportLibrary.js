@@ -1,8 +1,9 @@
 import { strToU8, zipSync } from 'fflate';
-import { parseSections } from '../song/songSchema';
+import { ConversionError } from '../chart/ConversionError';
 import { createFileName } from '../text/fileName';
 import { foldText } from '../text/foldText';
 import { formatChordPro } from './formatChordPro';
+import { mapInBatches } from './mapInBatches';
 
 /** Names are compared folded, because most file systems ignore case. */
 function createUniqueFileName(title, usedNames) {
@@ -16,19 +17,21 @@ function createUniqueFileName(title, usedNames) {
 }
 
 /**
- * Returns `{ bytes, skippedSongs }`: a zip with one ChordPro file for each song, and the songs that
- * were left out because their stored sections are invalid.
+ * Resolves with `{ bytes, skippedSongs }`: a zip with one ChordPro file for each song, and the songs
+ * that were left out because their stored sections are invalid.
  */
-export function exportLibrary(songs) {
+export async function exportLibrary(songs) {
   const files = {};
   const skippedSongs = [];
   const usedNames = new Set();
-  for (const song of songs) {
-    if (parseSections(song.sections)) {
-      files[createUniqueFileName(song.title, usedNames)] = strToU8(formatChordPro(song));
-    } else {
+  await mapInBatches(songs, (song) => {
+    try {
+      const bytes = strToU8(formatChordPro(song));
+      files[createUniqueFileName(song.title, usedNames)] = bytes;
+    } catch (error) {
+      if (!(error instanceof ConversionError)) throw error;
       skippedSongs.push(song);
     }
-  }
+  });
   return { bytes: zipSync(files), skippedSongs };
 }

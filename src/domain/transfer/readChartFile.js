@@ -1,5 +1,6 @@
 import { ConversionError } from '../chart/ConversionError';
 
+const CHART_NAME_PATTERN = /\.(?:cho|chordpro|chopro|crd|pro|onsong|txt)$/i;
 /** Control characters, or the start of an RTF, PDF, HTML or XML document. */
 const NOT_PLAIN_TEXT_PATTERN =
   /[\0-\x08\x0e-\x19\x1b-\x1f]|^\s*(?:\{\\rtf|%PDF-|<(?:!doctype|html|\?xml))/i;
@@ -15,13 +16,32 @@ function decodeUtf8(bytes) {
   }
 }
 
+export function isChartFileName(name) {
+  return CHART_NAME_PATTERN.test(name);
+}
+
+/** @throws {ConversionError} with reason "readFailed", as for a cloud file while offline. */
+export async function readFileBytes({ name, readBytes }) {
+  try {
+    return await readBytes();
+  } catch (error) {
+    if (error instanceof ConversionError) {
+      throw error;
+    }
+    throw new ConversionError('readFailed', `file "${name}" cannot be read`, { cause: error });
+  }
+}
+
 /**
- * Returns the text of each chart in a file. ChordPro separates several songs with `{new_song}`.
+ * Resolves with the text of each chart in `file`. ChordPro separates songs with `{new_song}`.
  *
- * @throws {ConversionError} with reason "notUtf8", "notText" or "garbled".
+ * @throws {ConversionError} with the reason why `file` is unreadable.
  */
-export function readChartTexts(bytes) {
-  const text = decodeUtf8(bytes);
+export async function readChartTexts(file) {
+  if (!isChartFileName(file.name)) {
+    throw new ConversionError('unsupportedType', `file "${file.name}" has no chart extension`);
+  }
+  const text = decodeUtf8(await readFileBytes(file));
   if (NOT_PLAIN_TEXT_PATTERN.test(text)) {
     throw new ConversionError('notText', 'bytes hold binary data or a formatted document');
   }
@@ -34,12 +54,16 @@ export function readChartTexts(bytes) {
 }
 
 /**
- * Returns the `fileName` in `path` and the `title` that it suggests, which is null if it is garbled.
+ * Returns the `fileName` in `path`, and its `fileStem`, which is null if it is garbled.
  *
- * @example parseFilePath('Songs/River_Road.cho') // { fileName: 'River_Road.cho', title: 'River Road' }
+ * @example parseFilePath('Set/Tin_Roof.cho') // { fileName: 'Tin_Roof.cho', fileStem: 'Tin Roof' }
  */
 export function parseFilePath(path) {
   const fileName = path.split(/[/\\]/).at(-1).normalize('NFC');
-  const title = fileName.replace(/\.[^.]*$/, '').replaceAll('_', ' ');
-  return { fileName, title: GARBLED_PATTERN.test(title) ? null : title };
+  // Text editors and Android's storage providers can save "Song.cho" as "Song.cho.txt".
+  const fileStem = fileName
+    .replace(/\.txt$/i, '')
+    .replace(CHART_NAME_PATTERN, '')
+    .replaceAll('_', ' ');
+  return { fileName, fileStem: GARBLED_PATTERN.test(fileStem) ? null : fileStem };
 }

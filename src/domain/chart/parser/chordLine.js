@@ -5,7 +5,7 @@ const MIN_CHORD_TOKEN_PERCENT = 60;
 /** Most lyric lines have nothing that could start a chord, and need no tokenising. */
 const CHORD_START_PATTERN = /[A-G](?:[^a-z]|$|b|m|sus|a[dlu]|dim)|n\.c\./;
 const WORD_PATTERN = /(?![xX])\p{L}/u;
-const SEPARATOR_PATTERN = /[-–—,;:./()>→~_]/;
+const SEPARATOR_PATTERN = /[-–—,;:./()>→~_↓↑^]/;
 const MISSPELLED_CHORD_PATTERN = /^\(?(?:Hm?\)?$|[A-H][a-zA-Z]{0,4}[\d#/])/;
 
 /** Returns whether `token` was meant as a chord although it cannot be parsed, such as "H7". */
@@ -128,7 +128,7 @@ function alignToCodePoints(chords, text) {
 export function getCueText(chordLine) {
   return chordLine.text
     .split(' ')
-    .filter((token) => /[^-–—|/.,()]/.test(token))
+    .filter((token) => /[^-–—|/.,()_]/.test(token))
     .join(' ');
 }
 

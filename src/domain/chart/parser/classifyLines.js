@@ -1,6 +1,8 @@
 import { isTablatureText } from '../tablature';
 import { getCueText, parseChordLine } from './chordLine';
+import { respellChordLine } from './chordNotations';
 import { parseDirective } from './directives';
+import { removeEmphasis } from './emphasis';
 import { parseHeader } from './headers';
 import { parseEscapedLine, parseInlineLine } from './inlineLine';
 import { parseMetadataLine } from './metadataLine';
@@ -8,6 +10,7 @@ import { classifyPlainLine } from './plainLines';
 import { isRepeatMark } from './repeatMarks';
 
 const HORIZONTAL_RULE_PATTERN = /^[-=_*~#–—]{3,}$/;
+const PAGE_BREAK_PATTERN = /^(?:PAGE|COLUMN)_BREAK$/;
 const LITERAL_COMMENT_PATTERN = /^\{comment(_italic)?: ?(.*)\}$/;
 
 /** Reads the line after `{x_next_line: …}`, which an export puts before a line that is ambiguous. */
@@ -24,7 +27,7 @@ function classifyContent(text) {
   if (inlineLine) {
     return { kind: 'line', line: inlineLine };
   }
-  const chordLine = parseChordLine(text);
+  const chordLine = parseChordLine(respellChordLine(removeEmphasis(text)));
   return chordLine
     ? { kind: 'chords', line: chordLine, cueText: getCueText(chordLine) }
     : { kind: 'text', text };
@@ -34,6 +37,9 @@ function classifyMarkedLine(text, context) {
   const trimmedText = text.trimStart();
   if (HORIZONTAL_RULE_PATTERN.test(trimmedText)) {
     return { kind: 'blank' };
+  }
+  if (PAGE_BREAK_PATTERN.test(trimmedText)) {
+    return { kind: 'ignored' };
   }
   const directive = parseDirective(trimmedText);
   if (directive) {

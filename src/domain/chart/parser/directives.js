@@ -19,6 +19,15 @@ const NESTED_ENVIRONMENTS = ['tab', 'grid'];
 
 const HINTED_LINE_KINDS = ['lyrics', 'chords', 'note'];
 
+/**
+ * Directives with a `field` of their own, whose value is read like that of `valueField`. A subtitle
+ * usually names the artist. x_capo is a capo beside chords at sounding pitch.
+ */
+const DIRECTIVE_FIELDS = new Map([
+  ['subtitle', { field: 'subtitle', valueField: 'artist' }],
+  ['x_capo', { field: 'displayCapo', valueField: 'capo' }],
+]);
+
 const FULL_NAMES = new Map([
   ['c', 'comment'],
   ['cb', 'comment'],
@@ -81,11 +90,9 @@ function parseEnvironment(name, value) {
 
 function parseFieldDirective(name, value) {
   const text = `${name}: ${value}`;
-  // A subtitle usually names the artist. x_capo is a capo beside chords at sounding pitch.
-  const [field, valueField = field] = new Map([
-    ['subtitle', ['subtitle', 'artist']],
-    ['x_capo', ['displayCapo', 'capo']],
-  ]).get(name) ?? [getFieldByName(name)];
+  const { field, valueField = field } = DIRECTIVE_FIELDS.get(name) ?? {
+    field: getFieldByName(name),
+  };
   const result = field && parseFieldValue(valueField, value);
   const fields = result ? { [field]: result.value } : {};
   const note = (result && !result.hasRemark) || (field && value === '') ? null : text;

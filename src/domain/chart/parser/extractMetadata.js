@@ -21,18 +21,19 @@ export function extractMetadata(tokens) {
   const lastContentIndex = tokens.findLastIndex(isContent);
   const notes = [];
   const bodyTokens = [];
-  let fields = {};
+  const fields = {};
 
   tokens.forEach((token, index) => {
     if (token.kind !== 'metadata') {
       bodyTokens.push(token);
       return;
     }
-    const isRestated = Object.entries(token.fields).some(
-      ([field, value]) => field in fields && fields[field] !== value,
+    const fieldNames = Object.keys(token.fields);
+    const isRestated = fieldNames.some(
+      (name) => name in fields && fields[name] !== token.fields[name],
     );
     const isInsideSong = index > firstContentIndex && index < lastContentIndex;
-    const isCue = !token.isDirective && Object.keys(token.fields).length === 0;
+    const isCue = !token.isDirective && fieldNames.length === 0;
     const { key, title, artist } = token.fields;
     if (isInsideSong && (title || artist) && !token.isDirective) {
       // "Band: hey, hey" says who sings the line.
@@ -40,7 +41,9 @@ export function extractMetadata(tokens) {
     } else if (isInsideSong && (isRestated || key || isCue)) {
       bodyTokens.push({ kind: 'comment', text: token.text });
     } else {
-      fields = { ...token.fields, ...fields };
+      for (const name of fieldNames) {
+        fields[name] ??= token.fields[name];
+      }
       notes.push(isRestated ? token.text : token.note);
     }
   });

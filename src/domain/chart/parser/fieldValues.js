@@ -1,19 +1,19 @@
+import { LETTER_BY_SOLFEGE } from '../../chords/notes';
 import { foldText } from '../../text/foldText';
 import { songContentSchema } from '../../song/songSchema';
 
 const FIELD_BY_NAME = new Map(
   Object.entries({
     title: ['title', 't', 'song', 'song title', 'sarki', 'sarki adi', 'baslik'],
-    artist: ['artist', 'a', 'band', 'sanatci', 'grup', 'yorumcu'],
+    artist: ['artist', 'a', 'band', 'sanatci', 'grup', 'yorumcu', 'soyleyen', 'seslendiren'],
     key: ['key', 'k', 'ton', 'tonu', 'tonalite'],
     capo: ['capo', 'kapo'],
-    bpm: ['tempo', 'bpm', 'metronom'],
+    bpm: ['tempo', 'bpm', 'metronom', '♩'],
     timeSig: ['time', 'time signature', 'time sig', 'meter', 'olcu'],
     durationSec: ['duration', 'length', 'sure'],
   }).flatMap(([field, names]) => names.map((name) => [name, field])),
 );
 
-const LETTER_BY_SOLFEGE = { do: 'C', re: 'D', mi: 'E', fa: 'F', sol: 'G', la: 'A', si: 'B' };
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
 const ROMAN_NUMERALS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi'];
 

@@ -7,11 +7,13 @@ import { isRepeatMark, splitRepeatMark } from './repeatMarks';
 const MAX_HEADER_LINE_LENGTH = 200;
 const BRACKETED_PATTERN = /^\[([^[\]]+)\]:?(.*)$/;
 const DECORATED_PATTERN = /^[-=*#_~<(][-=*#_~< ]*([^-=*#_~< ].*)$/;
-const REMARK_PATTERN = /[([][^([]*[)\]]$| [-–—](?: \S+){1,3}$| (?:[x×] ?\d+|\d+[x×])$/i;
+const REMARK_PATTERN =
+  /[([][^([]*[)\]]$| [-–—](?: \S+){1,3}$| (?:[x×] ?\d+|\d+[x×]|(?:and|to) fade(?: out)?)$/i;
 /** Up to three words and a number, which rules out most lyrics before the costlier name lookup. */
 const SHORT_NAME_PATTERN = /^\S+(?: +\S+){0,2}(?: \d+)?$/;
 /** Section names that are also everyday words, so that alone they may be a line of lyrics. */
-const AMBIGUOUS_NAME_PATTERN = /^\(?(?:ara|break|breakdown|ending|final|hook|part|tag)[.)]?$/i;
+const AMBIGUOUS_NAME_PATTERN = /^\(?(?:ara|break|breakdown|ending|final|hook|part|tag|v)[.)]?$/i;
+const VERSE_NUMBER_PATTERN = /^\d{1,2}[.)]$/;
 const CUSTOM_LABEL_PATTERN = /^\p{Lu}\p{L}+(?: [\p{Lu}\d]\S*){0,2}:$/u;
 
 function removeParentheses(text) {
@@ -122,6 +124,9 @@ function splitHeader(trimmedText, isAfterBlank) {
  * @example parseHeader('[Chorus] x2') // { type: 'chorus', label: 'Chorus', repeat: 2 }
  */
 export function parseHeader(trimmedText, { isAfterBlank = true, nextText = '' } = {}) {
+  if (isAfterBlank && VERSE_NUMBER_PATTERN.test(trimmedText)) {
+    return { type: 'verse', label: trimmedText, repeat: 1 };
+  }
   const parts = splitHeader(trimmedText, isAfterBlank);
   if (!parts) {
     return null;

@@ -1,5 +1,6 @@
 import { isChordToken } from '../../chords/parseChord';
 import { foldText } from '../../text/foldText';
+import { removeEmphasis } from './emphasis';
 import { getFieldByName, parseFieldValue } from './fieldValues';
 
 const MAX_METADATA_LINE_LENGTH = 300;
@@ -8,10 +9,10 @@ const CANDIDATE_PATTERN =
   /[:=©]|[\dx][ .-]?[\dx]|apo|key|tuning| by|^(?:[ed]b? ?ab? ?d|d[-d x]*u|\S+ [-–] )|ccli|\d\/\d/i;
 /** Parts "Key: G | Capo 2", and also "Key: GCapo: 2", as copied from a web page. */
 const STATEMENT_BOUNDARY_PATTERN =
-  /[|;•·]|, | [-–/] (?=[ck]apo|key|tempo|time|\d+ ?bpm)|(?=(?:Key|Capo|Kapo|Tempo|Time|Ton|BPM) ?:)| {2}(?=[ck]apo|key|tempo|time)/i;
+  /[|;•·]|, | [-–/] (?=[ck]apo|key|tempo|time|\d+ ?bpm)|(?!^)(?=(?:Key|Capo|Kapo|Tempo|Time|Ton|BPM) ?:)| {2}(?=[ck]apo|key|tempo|time)| \((?=[ck]apo)/i;
 const STATEMENT_PATTERN = /^([^:=]{2,20}?) *(?:[:=]| [-–] )(.*)$/;
 const UNPUNCTUATED_STATEMENT_PATTERN =
-  /^([ck]apo(?=\d)|(?:[ck]apo|key|tempo|bpm|time) )(?:of )?(.+)$/i;
+  /^(?:(?:play(?:ed)? )?with (?:a )?(?=capo))?([ck]apo(?=\d)|(?:[ck]apo|key|tempo|bpm|time) )(?:of )?(.+)$/i;
 const VALUE_FIRST_PATTERN =
   /^(no|\d+(?:\.|st|nd|rd|th)?(?: ?(?:fret|perde(?:de|ye)?))?) ?([ck]apo|bpm)$/i;
 const QUALIFIED_KEY_PATTERN = /^(?:original|orig\.?|orijinal) (?:key|ton)/i;
@@ -19,9 +20,9 @@ const QUALIFIED_KEY_PATTERN = /^(?:original|orig\.?|orijinal) (?:key|ton)/i;
 /** Matched against folded text: credits, tunings, strumming patterns and links. */
 const ANNOTATION_PATTERNS = [
   /^(?:album|author|book|chords(?: used)?|composer|copyright|difficulty|flow|genre|keywords|lyrics|music|notes?|rhythm|source|strum(?:ming)?(?: pattern)?|topic|words|year) ?:/,
-  /^(?:akorlar|akort|beste|duzen|makam|muzik|not|ritim|ritm|soz(?: ?(?:[-/&]|ve) ?muzik)?|usul) ?:/,
+  /^(?:akorlar|akort|beste|duzen|karar|makam|muzik|not|ritim|ritm|soz(?: ?(?:[-/&]|ve) ?muzik)?|usul) ?:/,
   /^(?:(?:standard|drop [a-g]|open [a-g]) tuning|tuning ?[-:=]|tuning (?:standard|[a-g#]{6}))/,
-  /^(?:(?:tabbed|transcribed|chords|words and music) by\b|ccli\b|©|https?:\/\/)/,
+  /^(?:(?:tabbed|transcribed|chords|words and music) by\b|ccli\b|transpose key\b|©|https?:\/\/)/,
 ];
 const FINGERING_PATTERN =
   /^([A-G][^ :=]*)[ :=(-]+(?:[\dxX]{6}|[\dxX]{1,2}(?:[ .-][\dxX]{1,2}){5})(?![\w-]| (?!or )[a-z])/;
@@ -39,13 +40,17 @@ function isGuitarLegend(text) {
   return isChordToken(fingeredChord) || isTuning(text) || STRUMMING_PATTERN.test(text);
 }
 
+function isAnnotation(text) {
+  const foldedText = foldText(text);
+  return ANNOTATION_PATTERNS.some((pattern) => pattern.test(foldedText));
+}
+
 /** Returns the `{ field, valueText, isPunctuated }` that `statement` names, or null. */
 function splitStatement(statement) {
   const punctuatedMatch = STATEMENT_PATTERN.exec(statement);
-  const valueFirstMatch = VALUE_FIRST_PATTERN.exec(statement);
   const [name, valueText] =
     (punctuatedMatch ?? UNPUNCTUATED_STATEMENT_PATTERN.exec(statement))?.slice(1) ??
-    valueFirstMatch?.slice(1).reverse() ??
+    VALUE_FIRST_PATTERN.exec(statement)?.slice(1).reverse() ??
     [];
   const field = name && getFieldByName(name);
   return field ? { field, valueText: valueText.trim(), isPunctuated: !!punctuatedMatch } : null;
@@ -91,19 +96,20 @@ export function parseMetadataLine(trimmedText) {
   if (trimmedText.length > MAX_METADATA_LINE_LENGTH || !CANDIDATE_PATTERN.test(trimmedText)) {
     return null;
   }
-  const text = trimmedText.replace(/^[([*]{1,3}([^[\]*]+)[)\]*]{1,3}$/, '$1').trim();
+  const text = removeEmphasis(trimmedText)
+    .replace(/^[([*]{1,3}([^[\]*]+)[)\]*]{1,3}$/, '$1')
+    .trim();
   if (isGuitarLegend(text) || QUALIFIED_KEY_PATTERN.test(text)) {
     return { fields: {}, note: trimmedText };
   }
   const statements = parseStatements(text);
-  const foldedText = foldText(text);
-  if (!statements.some(Boolean) && !ANNOTATION_PATTERNS.some((each) => each.test(foldedText))) {
+  if (!statements.some(Boolean) && !isAnnotation(text)) {
     return null;
   }
-  const entries = statements
-    .filter((each) => each?.field)
-    .map(({ field, value }) => [field, value]);
+  const fields = {};
+  for (const { field, value } of statements.filter((statement) => statement?.field)) {
+    fields[field] ??= value;
+  }
   const hasRemark = statements.some((statement) => !statement || statement.hasRemark);
-  // In reverse, so that the first statement of a field is the one that counts.
-  return { fields: Object.fromEntries(entries.reverse()), note: hasRemark ? trimmedText : null };
+  return { fields, note: hasRemark ? trimmedText : null };
 }

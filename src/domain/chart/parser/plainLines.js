@@ -1,8 +1,10 @@
-import { CHORD_SOURCE, MAX_CHORD_LENGTH } from '../../chords/parseChord';
+import { isChordToken } from '../../chords/parseChord';
 import { parseSectionName } from '../sectionNames';
+import { parseInlineLine } from './inlineLine';
 import { isTuning } from './metadataLine';
 
 const GUITAR_STRING_COUNT = 6;
+const SPACE_CODE = 0x20;
 /** Anything in a word of lyrics but the capitals A to G, which could start a chord. */
 const LYRIC_LETTER = "a-zH-Z\\u00c0-\\u00d6\\u00d8-\\u024f'’";
 /** First words with which a line of nothing but words can be a statement or a header. */
@@ -12,22 +14,19 @@ const PLAIN_LYRICS_PATTERN = new RegExp(
   `^ *(?!${KEYWORD})[A-G${LYRIC_LETTER}]+(?:,? [${LYRIC_LETTER}]+){3}(?:[ ,.!?][${LYRIC_LETTER} ,.!?]*)?$`,
 );
 const PLAIN_HEADER_PATTERN = /^\[[A-Za-z-]+(?: \d)?\]$/;
-const SPACED_CHORD_PATTERN = new RegExp(
-  `(?![^ ]{${MAX_CHORD_LENGTH + 1}})${CHORD_SOURCE}(?![^ ])`,
-  'y',
-);
 
 /** Returns the chords of a line that has nothing else but spaces, or null. */
 function findSpacedChords(text) {
   const chords = [];
   for (let offset = 0; offset < text.length; offset += 1) {
-    if (text[offset] !== ' ') {
-      SPACED_CHORD_PATTERN.lastIndex = offset;
-      if (!SPACED_CHORD_PATTERN.test(text)) {
+    if (text.charCodeAt(offset) !== SPACE_CODE) {
+      const spaceIndex = text.indexOf(' ', offset);
+      const chord = text.slice(offset, spaceIndex === -1 ? text.length : spaceIndex);
+      if (!isChordToken(chord)) {
         return null;
       }
-      chords.push({ offset, chord: text.slice(offset, SPACED_CHORD_PATTERN.lastIndex) });
-      offset = SPACED_CHORD_PATTERN.lastIndex;
+      chords.push({ offset, chord });
+      offset += chord.length;
     }
   }
   return chords;
@@ -38,13 +37,21 @@ function classifyPlainHeader(label) {
   return isExact ? { kind: 'header', header: { type, label, repeat: 1 } } : null;
 }
 
+function classifyBracketedLine(text) {
+  if (PLAIN_HEADER_PATTERN.test(text)) {
+    return classifyPlainHeader(text.slice(1, -1));
+  }
+  const line = isChordToken(text.slice(1, text.indexOf(']'))) && parseInlineLine(text);
+  return line ? { kind: 'line', line } : null;
+}
+
 /**
  * The fast path for the lines that make up most of a chart: four or more plain words, chords between
- * spaces, and "[Verse 1]". Returns the token for `text`, which is not blank, or null.
+ * spaces, "[G]Down the road" and "[Verse 1]". Returns the token for `text`, which is not blank, or null.
  */
 export function classifyPlainLine(text) {
   if (text[0] === '[') {
-    return PLAIN_HEADER_PATTERN.test(text) ? classifyPlainHeader(text.slice(1, -1)) : null;
+    return classifyBracketedLine(text);
   }
   if (PLAIN_LYRICS_PATTERN.test(text)) {
     return { kind: 'text', text };

@@ -1,38 +1,27 @@
-import { MAX_TITLE_LENGTH } from '../../../../functions/shared/limits';
+import {
+  findHeadingTokens,
+  isCertainHeading,
+  parseHeading,
+  splitHeadingStatement,
+} from './heading';
 
 const PREAMBLE_KINDS = ['blank', 'text', 'metadata', 'comment'];
-/** The title and the artist. */
-const MAX_HEADING_LINE_COUNT = 2;
-const MAX_HEADING_WORD_COUNT = 10;
-const CHORD_SITE_TITLE_PATTERN = /^(.+?) (?:chords|tab|akor|akorları)(?: by (.+))?$/i;
 
-function isHeadingText(text) {
-  const wordCount = text.split(/ +/).length;
-  const isSentence = wordCount > 4 && /[.!,:]$/.test(text);
-  return text.length <= MAX_TITLE_LENGTH && wordCount <= MAX_HEADING_WORD_COUNT && !isSentence;
+function findStatedValue(tokens, field) {
+  return tokens.find((token) => token.kind === 'metadata' && token.fields[field])?.fields[field];
 }
 
-/** Lyrics have lower-case words that are longer than "of" and "the"; titles and names do not. */
-function isTitleCase(text) {
-  const title = text.replace(/^by /i, '');
-  const hasLowerCaseWord = /(?:^| )(?!(?:an?|and|at|by|for|in|of|on|the|to|ve|ile) )\p{Ll}/u;
-  return /^[\p{Lu}\d]/u.test(title) && !hasLowerCaseWord.test(title);
-}
-
-/** Returns the opening tokens of `tokens` that could be a title and an artist. */
-function findHeadingTokens(tokens) {
-  const startIndex = tokens.findIndex((token) => token.kind !== 'blank');
-  const candidates = tokens.slice(startIndex, startIndex + MAX_HEADING_LINE_COUNT + 1);
-  const textCount = candidates.findIndex((token) => token.kind !== 'text');
-  const headingTokens = candidates.slice(0, Math.max(textCount, 0));
-  return headingTokens.every((token) => isHeadingText(token.text.trim())) ? headingTokens : [];
-}
-
-function parseHeading([titleText, artistText]) {
-  const [, title = titleText, siteArtist] = CHORD_SITE_TITLE_PATTERN.exec(titleText) ?? [];
-  const artist = siteArtist ?? artistText?.replace(/^by /i, '');
-  const fields = artist ? { title, artist } : { title };
-  return { kind: 'metadata', fields, note: (siteArtist && artistText) || null, text: titleText };
+/** Text such as "Last edit: 3 March" that directly follows a statement is not lyrics either. */
+function findLastStatementIndex(tokens) {
+  let index = tokens.findLastIndex((token) => token.kind === 'metadata' && !token.isDirective);
+  while (
+    index !== -1 &&
+    tokens[index + 1]?.kind === 'text' &&
+    /[\d@]/.test(tokens[index + 1].text)
+  ) {
+    index += 1;
+  }
+  return index;
 }
 
 /** Returns the index of the last token that shows the text before it not to be lyrics, or -1. */
@@ -41,23 +30,21 @@ function findLastProseIndex(tokens, headingTokens) {
   const headingIndex = tokens.indexOf(headingTokens.at(-1));
   // A chart of lyrics alone may end with its credits, so only the line after the heading counts.
   const searchedTokens = tokens.slice(0, musicIndex === -1 ? headingIndex + 2 : musicIndex);
-  const metadataIndex = searchedTokens.findLastIndex(
-    (token) => token.kind === 'metadata' && !token.isDirective,
-  );
-  const isHeadingCertain =
-    musicIndex !== -1 &&
-    headingTokens.every(
-      ({ text }) => CHORD_SITE_TITLE_PATTERN.test(text) || isTitleCase(text.trim()),
-    );
-  return Math.max(metadataIndex, isHeadingCertain ? headingIndex : -1);
+  const statementIndex = findLastStatementIndex(searchedTokens);
+  if (statementIndex >= headingIndex) {
+    return statementIndex;
+  }
+  const nextToken = tokens.find((token, index) => index > headingIndex && token.kind !== 'blank');
+  return isCertainHeading(headingTokens, nextToken, musicIndex !== -1) ? headingIndex : -1;
 }
 
 /**
  * Returns `tokens` with the chart's preamble turned into metadata. The first two lines are the title
  * and the artist, and other prose and comments are notes. Text that could be lyrics stays text.
  */
-export function convertPreamble(tokens) {
-  const hasStatedTitle = tokens.some((token) => token.kind === 'metadata' && token.fields.title);
+export function convertPreamble(chartTokens) {
+  const hasStatedTitle = findStatedValue(chartTokens, 'title') !== undefined;
+  const tokens = hasStatedTitle ? chartTokens : splitHeadingStatement(chartTokens);
   const headingTokens = hasStatedTitle ? [] : findHeadingTokens(tokens);
   const lastProseIndex = findLastProseIndex(tokens, headingTokens);
   const bodyIndex = tokens.findIndex(
@@ -71,7 +58,7 @@ export function convertPreamble(tokens) {
       return token;
     }
     if (token === headingTokens[0]) {
-      return parseHeading(headingTokens.map(({ text }) => text.trim()));
+      return parseHeading(headingTokens, findStatedValue(tokens, 'artist'));
     }
     const note = token.kind === 'text' ? token.text.trim() : token.text;
     return token === headingTokens[1] ? { kind: 'blank' } : { kind: 'metadata', fields: {}, note };

@@ -82,7 +82,10 @@ export function ImportPreview({ plan, importState, onPickFiles, onSave }) {
         />
       </View>
       {isSaving && (
-        <ProgressBar label={t('library.import.title')} fraction={importState.fraction} />
+        <ProgressBar
+          label={t('library.import.title')}
+          fraction={importState.doneCount / importState.totalCount}
+        />
       )}
       <BottomBar style={styles.actions}>
         <Button

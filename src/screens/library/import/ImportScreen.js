@@ -10,6 +10,20 @@ import { StackHeader } from '../../../components/StackHeader';
 import { ImportPreview } from './ImportPreview';
 import { useSongImport } from './useSongImport';
 
+function ImportProgress({ step, doneCount, totalCount }) {
+  const { t } = useTranslation();
+  const title = step === 'reading' ? t('library.import.reading') : t('library.import.converting');
+  return (
+    <EmptyState
+      icon="documents-outline"
+      title={title}
+      message={t('library.import.progress', { doneCount, totalCount })}
+    >
+      <ProgressBar label={title} fraction={doneCount / totalCount} />
+    </EmptyState>
+  );
+}
+
 export function ImportScreen({ navigation }) {
   const { t } = useTranslation();
   const { state, plan, pickFiles, saveSongs } = useSongImport();
@@ -39,11 +53,7 @@ export function ImportScreen({ navigation }) {
             </AppText>
           </EmptyState>
         )}
-        {step === 'reading' && (
-          <EmptyState icon="documents-outline" title={t('library.import.reading')}>
-            <ProgressBar label={t('library.import.reading')} fraction={state.fraction} />
-          </EmptyState>
-        )}
+        {(step === 'reading' || step === 'converting') && <ImportProgress {...state} />}
         {(step === 'preview' || step === 'saving') && (
           <ImportPreview
             plan={plan}

@@ -1,43 +1,43 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useStores } from '../../../contexts/StoresContext';
 import { planImport } from '../../../domain/transfer/planImport';
-import { checkImportSize } from '../../../domain/transfer/unpackFiles';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { splitIntoChunks } from '../../../lib/sync/splitIntoChunks';
 
-/** Files read, or songs saved, per step of the progress bar. */
-const CHUNK_SIZE = 100;
+/** Songs saved per step of the progress bar. */
+const SAVE_CHUNK_SIZE = 100;
 
 /**
- * Runs an import. `state.step` is "idle", "reading" or "saving" (with `fraction`), "preview", or
- * "done" (with `songCount`). From the preview on, `plan` is `{ entries, getNewSongId }`.
+ * Runs an import. `state.step` is "idle"; "reading", "converting" or "saving" (with `doneCount` and
+ * `totalCount`); "preview"; or "done" (with `songCount`). From the preview on, `plan` is
+ * `{ entries, getNewSongId }`.
  */
 export function useSongImport() {
   const { filePicker, createId } = useServices();
   const { library } = useStores();
   const [state, setState] = useState({ step: 'idle' });
   const [plan, setPlan] = useState(null);
+  const isMountedRef = useRef(false);
 
-  async function processChunks(step, items, processChunk) {
-    const chunks = splitIntoChunks(items, CHUNK_SIZE);
-    for (const [index, chunk] of chunks.entries()) {
-      setState({ step, fraction: index / chunks.length });
-      await processChunk(chunk);
-    }
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function reportProgress(progress) {
+    if (!isMountedRef.current) throw new Error('planImport is cancelled: the screen unmounted');
+    setState(progress);
   }
 
   async function readPickedFiles() {
-    const pickedFiles = await filePicker.pickFiles();
-    if (pickedFiles.length === 0) return;
-    checkImportSize(pickedFiles);
+    const files = await filePicker.pickFiles();
+    if (files.length === 0) return;
 
-    const files = [];
-    const readFile = async ({ name, readBytes }) => ({ name, bytes: await readBytes() });
-    await processChunks('reading', pickedFiles, async (chunk) => {
-      files.push(...(await Promise.all(chunk.map(readFile))));
-    });
-    const entries = planImport(files, library.getState().songs);
+    setState({ step: 'reading', doneCount: 0, totalCount: files.length });
+    const entries = await planImport(files, library.getState().songs, reportProgress);
     // Ids are fixed with the plan, so that a retry after a failed save creates no copies.
     const songIds = new Map(entries.map((entry) => [entry.id, createId()]));
     setPlan({ entries, getNewSongId: (entryId) => songIds.get(entryId) });
@@ -46,7 +46,10 @@ export function useSongImport() {
 
   async function saveImportedSongs(songs) {
     const documents = songs.map((song) => ({ collectionName: 'songs', ...song }));
-    await processChunks('saving', documents, library.getState().saveDocuments);
+    for (const [index, chunk] of splitIntoChunks(documents, SAVE_CHUNK_SIZE).entries()) {
+      setState({ step: 'saving', doneCount: index * SAVE_CHUNK_SIZE, totalCount: songs.length });
+      await library.getState().saveDocuments(chunk);
+    }
     setState({ step: 'done', songCount: songs.length });
   }
 
