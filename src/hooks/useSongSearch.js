@@ -9,10 +9,19 @@ export function useSongSearch(sortOrder = 'title') {
   const { language } = useTranslation().i18n;
   const songs = useLibraryStore((state) => state.songs);
   const [query, setQuery] = useState('');
-  const searchIndex = useMemo(
-    () => buildSearchIndex(sortSongs(songs, sortOrder, language)),
+  const sortedSongs = useMemo(
+    () => sortSongs(songs, sortOrder, language),
     [songs, sortOrder, language],
   );
-  const matchingSongs = useMemo(() => searchSongs(searchIndex, query), [searchIndex, query]);
+  // The index is built only for a search, so launch and sync do not pay for it.
+  const isSearching = query !== '';
+  const searchIndex = useMemo(
+    () => (isSearching ? buildSearchIndex(sortedSongs) : null),
+    [sortedSongs, isSearching],
+  );
+  const matchingSongs = useMemo(
+    () => (searchIndex ? searchSongs(searchIndex, query) : sortedSongs),
+    [searchIndex, sortedSongs, query],
+  );
   return { query, setQuery, matchingSongs };
 }

@@ -9,10 +9,15 @@ export function SongResults({ search, sortOrder, ...listProps }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const { query, setQuery, matchingSongs } = search;
+  const resultsKey = `${sortOrder}:${query}`;
+  const scrolledKeyRef = useRef(resultsKey);
 
+  // A list starts at its top, so the first render needs no scroll command.
   useEffect(() => {
+    if (scrolledKeyRef.current === resultsKey) return;
+    scrolledKeyRef.current = resultsKey;
     listRef.current?.scrollToTop();
-  }, [query, sortOrder]);
+  }, [resultsKey]);
 
   if (matchingSongs.length > 0) {
     return <GroupedList ref={listRef} items={matchingSongs} {...listProps} />;

@@ -13,22 +13,26 @@ function compareMissingLast(first, second) {
 
 const COMPARATORS = {
   title: () => 0,
-  artist: (first, second, collator) =>
+  artist: (first, second, compareTexts) =>
     compareMissingLast(first.artist, second.artist) ||
-    collator.compare(first.artist ?? '', second.artist ?? ''),
+    compareTexts(first.artist ?? '', second.artist ?? ''),
   key: (first, second) => getKeyRank(first.key) - getKeyRank(second.key),
   tempo: (first, second) => compareMissingLast(first.bpm, second.bpm) || first.bpm - second.bpm,
 };
+
+/** Constructing a collator loads locale data, and the library is sorted again at every change. */
+const collatorsByLanguage = {};
 
 /**
  * Returns a copy of `songs` sorted by `sortOrder` ("title", "artist", "key" or "tempo") and then by
  * title, in the collation of `language`. Songs with no artist or tempo come last.
  */
 export function sortSongs(songs, sortOrder, language) {
-  const collator = new Intl.Collator(language, { numeric: true });
+  collatorsByLanguage[language] ??= new Intl.Collator(language, { numeric: true });
+  const compareTexts = collatorsByLanguage[language].compare;
   const compareSongs = COMPARATORS[sortOrder];
   return [...songs].sort(
     (first, second) =>
-      compareSongs(first, second, collator) || collator.compare(first.title, second.title),
+      compareSongs(first, second, compareTexts) || compareTexts(first.title, second.title),
   );
 }
