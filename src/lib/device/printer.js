@@ -17,7 +17,9 @@ export const printer = {
 
   async sharePdf(printDocument, fileName) {
     const { uri } = await printToFileAsync(printDocument);
-    const content = await new File(uri).bytes();
+    const temporaryFile = new File(uri);
+    const content = await temporaryFile.bytes();
+    temporaryFile.delete();
     await sharing.shareFile({ fileName, content, mimeType: 'application/pdf' });
   },
 };

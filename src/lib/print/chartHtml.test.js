@@ -30,7 +30,7 @@ test.each([
   ['drums', 'Sample Band · 96 BPM · 4/4'],
 ])('the header for %s reads "%s"', (role, expectedDetails) => {
   const html = renderHtml({ song: buildSong({ key: 'A', capo: 2 }), role });
-  expect(html).toContain(`<p>${expectedDetails}</p>`);
+  expect(html).toContain(`>${expectedDetails}</p>`);
 });
 
 test('the bass chart prints the note to play in bold', () => {
@@ -39,4 +39,9 @@ test('the bass chart prints the note to play in bold', () => {
 
 test('the drums chart prints no chord', () => {
   expect(renderHtml({ role: 'drums' })).not.toContain('D/F#');
+});
+
+test('a later page names its song and its number', () => {
+  const lines = Array(60).fill(buildLine('Down the road', { 0: 'G' }));
+  expect(renderHtml({ sections: [buildSection({ lines })] })).toContain('River Road · Page 2');
 });

@@ -14,7 +14,7 @@ const MIN_TITLE_SIZE_PT = 24;
 const TITLE_SIZES_PT = [44, 40, 36, 32, 28, 26];
 /** The set's name above the songs and the break line below them. */
 const HEADER_AND_FOOTER_HEIGHT_PT = 64;
-/** The printing engine's font and scale differ by platform, so this share of a page is counted on. */
+/** Heights are estimates and the font differs by platform, so only this share of a page is filled. */
 const USABLE_PAGE_FRACTION = 0.93;
 /** Wrapping at words leaves the end of each line empty. */
 const WRAPPED_LINE_FRACTION = 0.8;

@@ -15,8 +15,8 @@ h1, h2, p { margin: 0; }
 .name { font-size: 24pt; line-height: 1.2; }
 .details { margin: 2pt 0 6pt; font-size: 12pt; }
 .note { font-size: 10pt; font-style: italic; white-space: pre-wrap; }
-.set { margin-top: 16pt; padding-bottom: 3pt; border-bottom: 1.5pt solid; break-after: avoid; }
-.set, .song, .break { break-inside: avoid; }
+.set { margin-top: 16pt; padding-bottom: 3pt; border-bottom: 1.5pt solid; }
+.set-start, .song, .break { break-inside: avoid; }
 .line, .song { display: flex; align-items: baseline; gap: 8pt; }
 .set-name { flex: 1; font-size: 14pt; }
 .song { padding: 3pt 0; border-bottom: 0.5pt solid #bbb; font-variant-numeric: tabular-nums; }
@@ -43,21 +43,25 @@ function renderSong(entry, t) {
   </div>`;
 }
 
+/** WebKit ignores `break-after: avoid`, so one box keeps the heading with the first song. */
 function renderSet(set, t) {
-  return `<header class="set">
-    <div class="line">
-      ${renderText('h2', 'set-name', formatSetName(set, t))}
-      ${renderText('span', 'summary', formatSongSummary(set, t))}
-    </div>
-    ${renderText('p', 'note', set.item?.note)}
-  </header>`;
+  const [firstSong = '', ...otherSongs] = set.songEntries.map((entry) => renderSong(entry, t));
+  return `<div class="set-start">
+    <header class="set">
+      <div class="line">
+        ${renderText('h2', 'set-name', formatSetName(set, t))}
+        ${renderText('span', 'summary', formatSongSummary(set, t))}
+      </div>
+      ${renderText('p', 'note', set.item?.note)}
+    </header>
+    ${firstSong}
+  </div>
+  ${otherSongs.join('')}`;
 }
 
 function renderBreak(entry, t) {
   return renderText('p', 'break', formatBreak(entry, t));
 }
-
-const ENTRY_RENDERERS = { set: renderSet, song: renderSong, break: renderBreak };
 
 /** Returns the whole running order with its notes and lengths, styled by OVERVIEW_CSS. */
 export function renderOverviewHtml({ setlist, runningOrder, language, t }) {
@@ -69,7 +73,9 @@ export function renderOverviewHtml({ setlist, runningOrder, language, t }) {
     renderText('h1', 'name', setlist.name),
     renderText('p', 'details', details),
     renderText('p', 'note', setlist.notes),
-    ...runningOrder.entries.map((entry) => ENTRY_RENDERERS[entry.kind](entry, t)),
+    ...runningOrder.entries
+      .filter((entry) => entry.kind !== 'song')
+      .map((entry) => (entry.kind === 'set' ? renderSet(entry, t) : renderBreak(entry, t))),
     renderText('p', 'footnote', formatEstimateNote(runningOrder, t)),
   ].join('');
 }

@@ -1,4 +1,5 @@
-import { CHART_PACK_CSS, renderChartPackHtml } from './chartPackHtml';
+import { CHART_CSS } from './chartHtml';
+import { renderChartPackHtml } from './chartPackHtml';
 import { FLOOR_COPY_CSS, renderFloorCopyHtml } from './floorCopyHtml';
 import { OVERVIEW_CSS, renderOverviewHtml } from './overviewHtml';
 import { createPrintDocument } from './printDocument';
@@ -6,7 +7,7 @@ import { createPrintDocument } from './printDocument';
 const LAYOUTS = {
   overview: { css: OVERVIEW_CSS, renderHtml: renderOverviewHtml },
   floorCopy: { css: FLOOR_COPY_CSS, renderHtml: renderFloorCopyHtml },
-  chartPack: { css: CHART_PACK_CSS, renderHtml: renderChartPackHtml },
+  chartPack: { css: CHART_CSS, renderHtml: renderChartPackHtml },
 };
 
 /**

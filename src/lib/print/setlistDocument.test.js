@@ -87,6 +87,12 @@ test.each([
   });
 });
 
+test('the body is as wide as the printable area, so that iOS scales it like Android', () => {
+  expect(createSetlistDocument('overview', buildOptions({})).html).toContain(
+    'body { width: 515pt;',
+  );
+});
+
 test('the overview explains an estimated length', () => {
   const options = buildOptions({ songFields: { durationSec: null } });
   expect(createSetlistDocument('overview', options).html).toContain(
