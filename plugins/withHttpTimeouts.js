@@ -1,13 +1,20 @@
 const { withMainApplication } = require('expo/config-plugins');
 
-const TIMEOUT_SEC = 8;
+const CONNECT_TIMEOUT_SEC = 8;
+const PING_INTERVAL_SEC = 8;
+/**
+ * Ends a stalled TLS handshake or HTTP/1.1 response, which the other two do not cover. It exceeds
+ * every timeout in DEFAULT_TIMING, so it never ends a request that the app still waits for.
+ */
+const READ_TIMEOUT_SEC = 90;
 const ANCHOR = 'super.onCreate()';
 const PROVIDER_CLASS = 'com.facebook.react.modules.network.OkHttpClientProvider';
 const SETUP_CODE = `
     ${PROVIDER_CLASS}.setOkHttpClientFactory {
       ${PROVIDER_CLASS}.createClientBuilder()
-        .connectTimeout(${TIMEOUT_SEC}, java.util.concurrent.TimeUnit.SECONDS)
-        .pingInterval(${TIMEOUT_SEC}, java.util.concurrent.TimeUnit.SECONDS)
+        .connectTimeout(${CONNECT_TIMEOUT_SEC}, java.util.concurrent.TimeUnit.SECONDS)
+        .readTimeout(${READ_TIMEOUT_SEC}, java.util.concurrent.TimeUnit.SECONDS)
+        .pingInterval(${PING_INTERVAL_SEC}, java.util.concurrent.TimeUnit.SECONDS)
         .build()
     }`;
 
