@@ -28,11 +28,6 @@ export function insertItemsBefore(items, itemId, newItems) {
   return insertAtIndex(items, getItemIndex(items, itemId), newItems);
 }
 
-/** With a null `itemId`, `newItems` go first. */
-export function insertItemsAfter(items, itemId, newItems) {
-  return insertAtIndex(items, itemId === null ? 0 : getItemIndex(items, itemId) + 1, newItems);
-}
-
 /** Inserts `newItems` after the last song of the set that `itemId` heads or belongs to. */
 export function insertItemsAtSetEnd(items, itemId, newItems) {
   let endIndex = getItemIndex(items, itemId) + 1;
@@ -50,10 +45,12 @@ export function removeItem(items, itemId) {
   return items.filter((item, index) => index !== itemIndex);
 }
 
-/** Moves `itemId` directly behind `previousItemId`, or to the start if that is null. */
+/** Moves `itemId` directly after `previousItemId`, or to the start if that is null. */
 export function moveItemAfter(items, itemId, previousItemId) {
   const item = items[getItemIndex(items, itemId)];
-  return insertItemsAfter(removeItem(items, itemId), previousItemId, [item]);
+  const otherItems = removeItem(items, itemId);
+  const index = previousItemId === null ? 0 : getItemIndex(otherItems, previousItemId) + 1;
+  return insertAtIndex(otherItems, index, [item]);
 }
 
 /** Returns whether `entry`, from `resolveSetlist`, is a song other than the first of its set. */

@@ -3,8 +3,8 @@ import { canMoveEntry, mergeSet, moveEntry, updateEntry } from './editEntries';
 import {
   canSplitSet,
   createSetItem,
-  insertItemsAfter,
   insertItemsAtSetEnd,
+  moveItemAfter,
   removeItem,
   splitSet,
   updateItem,
@@ -37,8 +37,8 @@ test('canSplitSet holds for every song but the first of a set', () => {
 test.each([
   ['a', 'a f b'],
   [null, 'f a b'],
-])('insertItemsAfter %s gives "%s"', (itemId, expectedIds) => {
-  expect(formatIds(insertItemsAfter(parseItems('a b'), itemId, parseItems('f')))).toBe(expectedIds);
+])('moveItemAfter %s gives "%s"', (previousItemId, expectedIds) => {
+  expect(formatIds(moveItemAfter(parseItems('a b f'), 'f', previousItemId))).toBe(expectedIds);
 });
 
 test.each([
