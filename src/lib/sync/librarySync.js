@@ -55,8 +55,8 @@ export function startLibrarySync(appContext, scope, onView) {
     markChanged(collectionName, documentIds);
   }
 
-  function handleProgress(downloadProgress) {
-    view = { ...view, downloadProgress };
+  function handleSyncStatus(status) {
+    view = { ...view, ...status };
     publishView();
   }
 
@@ -74,7 +74,7 @@ export function startLibrarySync(appContext, scope, onView) {
     for (const { collectionName, documentId } of queue.getMutations()) {
       changedIds[collectionName].add(documentId);
     }
-    stopMirrorUpdater = startMirrorUpdater(context, mirrors, handleProgress);
+    stopMirrorUpdater = startMirrorUpdater(context, mirrors, handleSyncStatus);
     sender = createMutationSender(context, mirrors, queue);
     sender.requestRun();
     publishView();

@@ -4,6 +4,7 @@ import { getMutationStatus, previewMutation } from './mutations';
 export const EMPTY_LIBRARY = {
   isLoaded: false,
   hasSynced: false,
+  hasSyncedSinceLaunch: false,
   downloadProgress: null,
   songsById: {},
   setlistsById: {},

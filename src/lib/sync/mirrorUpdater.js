@@ -13,10 +13,10 @@ const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 /**
  * Keeps `mirrors` current: downloads what they lack, then listens from their cursors. Versions only
  * grow and documents are never removed, so a mirror is complete exactly when its sum of versions
- * reaches the server's. Calls `onProgress({ loadedCount, totalCount } | null)`.
- * Returns the function that stops it.
+ * reaches the server's. Calls `onStatus` with `{ downloadProgress: { loadedCount, totalCount } | null }`
+ * or `{ hasSyncedSinceLaunch: true }`. Returns the function that stops it.
  */
-export function startMirrorUpdater(context, mirrors, onProgress) {
+export function startMirrorUpdater(context, mirrors, onStatus) {
   const { libraryApi, timing, signal } = context;
   const task = createRetryingTask(context, updateMirrors);
   let subscriptions = null;
@@ -95,17 +95,18 @@ export function startMirrorUpdater(context, mirrors, onProgress) {
 
     function reportProgress() {
       const loadedCount = Math.min(getLoadedCount(), totalCount);
-      if (isProgressShown) onProgress({ loadedCount, totalCount });
+      if (isProgressShown) onStatus({ downloadProgress: { loadedCount, totalCount } });
     }
 
     reportProgress();
     try {
       for (const summary of summaries) await downloadMissing(summary, reportProgress);
     } finally {
-      onProgress(null);
+      onStatus({ downloadProgress: null });
     }
     if (signal.aborted) return;
     subscriptions ??= COLLECTION_NAMES.map(subscribeToCollection);
+    onStatus({ hasSyncedSinceLaunch: true });
 
     const hasChanged = summaries.some(
       ({ collectionName, mirroredSum }) => mirrors[collectionName].getVersionSum() !== mirroredSum,

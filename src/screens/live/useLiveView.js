@@ -6,11 +6,16 @@ import {
   useLiveStore,
 } from '../../contexts/StoresContext';
 import { findMemberName } from '../../domain/band/members';
+import { isSongItem } from '../../domain/live/position';
 import { resolveLiveView } from '../../domain/live/resolveLiveView';
 import { useMembership } from '../../hooks/useMembership';
 import { useRunningOrder } from '../setlists/useRunningOrder';
 
 const NO_ITEMS = [];
+
+function hasAllSongs(setlist, songsById) {
+  return setlist?.items.filter(isSongItem).every(({ songId }) => Object.hasOwn(songsById, songId));
+}
 
 /**
  * Returns the result of `resolveLiveView` with `session`, `runningOrder`, `isLeader`, `leaderName`,
@@ -26,6 +31,10 @@ export function useLiveView() {
   const setlist = useLibraryStore((state) => state.setlistsById[session?.setlistId]);
   const runningOrder = useRunningOrder(setlist?.items ?? NO_ITEMS);
   const hasConflict = setlist?.syncState === 'conflict';
+  const hasSyncedSinceLaunch = useLibraryStore((state) => state.hasSyncedSinceLaunch);
+  // The session can arrive before its setlist and songs, and Next would skip what is missing.
+  const isDownloading = !hasSyncedSinceLaunch && !hasAllSongs(setlist, songsById);
+  const isReconnecting = !isOnline || !isListening || isDownloading;
   const leaderName = useBandStore((state) => findMemberName(state.members, session?.leaderId));
 
   return useMemo(
@@ -37,7 +46,7 @@ export function useLiveView() {
         leaderName,
         hasConflict,
         isLeader: session.leaderId === userId,
-        isReconnecting: !isOnline || !isListening,
+        isReconnecting,
       },
     [
       session,
@@ -47,8 +56,7 @@ export function useLiveView() {
       leaderName,
       hasConflict,
       userId,
-      isOnline,
-      isListening,
+      isReconnecting,
     ],
   );
 }
