@@ -39,6 +39,11 @@ textarea {
   visibility: hidden;
 }
 
+/* A browser would let the Tab key reach the transparent chart of the next song. */
+[data-testid='preloaded-chart'] {
+  visibility: hidden;
+}
+
 /* The proportions of a phone's switch. */
 div:has(> input[role='switch']) {
   width: 48px !important;

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SongChart } from '../../../components/chart/SongChart';
 import { SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { LeaderControls } from '../LeaderControls';
-import { LiveChart } from '../LiveChart';
+import { ChartStack, LiveChart } from '../LiveChart';
 import { LiveHeader } from '../LiveHeader';
 import { LiveTabBar, LiveTabContent } from '../LiveTabs';
 import { NextSongRow } from '../NextSongRow';
@@ -21,8 +20,7 @@ export function LeaderPhoneLayout({ view }) {
 
 function PortraitLayout({ view, tab, onChangeTab }) {
   // The card already shows the break, so the Chart tab shows the song that comes after it.
-  const entry = view.shownEntry ?? view.nextEntry;
-  const chart = entry && <SongChart song={entry.song} setItem={entry.item} />;
+  const chart = <ChartStack entry={view.shownEntry ?? view.nextEntry} nextEntry={view.nextEntry} />;
   return (
     <>
       <LiveHeader view={view}>
