@@ -116,6 +116,15 @@ export function createLiveStore(context) {
   const callSessionFunction = async (name, sessionId) =>
     callServer(name, { bandId: getScope().bandId, sessionId });
 
+  /** A leader who has moved on offline first records those songs, so that the summary has them. */
+  async function endLiveSession(sessionId) {
+    const { liveSession, localPosition } = store.getState();
+    if (localPosition?.isChosenOffline && liveSession.state !== 'ready') {
+      await dispatchAction({ type: 'jump', itemId: localPosition.itemId });
+    }
+    await callSessionFunction('endLiveSession', sessionId);
+  }
+
   const store = createStore(() => ({
     ...EMPTY_LIVE,
     dispatchAction,
@@ -123,7 +132,7 @@ export function createLiveStore(context) {
     createLiveSession,
     loadStartedSessions,
     takeOverLiveSession: (sessionId) => callSessionFunction('takeOverLiveSession', sessionId),
-    endLiveSession: (sessionId) => callSessionFunction('endLiveSession', sessionId),
+    endLiveSession,
 
     /**
      * The leader's write. `createPatch({ session, transaction, sessionReference })` returns the

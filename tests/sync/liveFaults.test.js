@@ -111,6 +111,18 @@ test('a relaunch without a network has the session', async () => {
   });
 });
 
+test('ending the session records the songs that the leader played offline', async () => {
+  const { leader, sessionId, readServerSession } = await startLiveBand();
+  await disconnectClient(leader);
+  ['b', 'c'].forEach(getLive(leader).setLocalItem);
+  await reconnectClient(leader);
+
+  await getLive(leader).endLiveSession(sessionId);
+
+  const { playedItems } = await readServerSession();
+  expect(playedItems.map(({ itemId }) => itemId)).toEqual(['a', 'b', 'c']);
+});
+
 describe('a song chosen offline', () => {
   async function chooseSongOffline(itemId) {
     const band = await startLiveBand({ hasFollower: true });

@@ -12,10 +12,9 @@ test('the rules accept every action of a whole session', async () => {
   const { leader } = await startLiveBand({ position: null });
   await getLive(leader).createLiveSession({ setlistId: SETLIST_ID });
 
+  const actionTypes = 'start break resume next next previous break resume previous jump';
   const positions = [];
-  for (const type of 'start break resume next next previous break resume previous jump'.split(
-    ' ',
-  )) {
+  for (const type of actionTypes.split(' ')) {
     await sendAction(leader, type, 'd');
     const { state, currentItemId } = getLive(leader).liveSession;
     positions.push(`${state} ${currentItemId}`);
