@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -10,18 +8,14 @@ import { ListSkeleton } from '../../components/ListSkeleton';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../constants/theme';
-import { useConnectionStore, useLiveStore } from '../../contexts/StoresContext';
 import { useErrorFormatter } from '../../hooks/useErrorFormatter';
 import { formatSessionTotals, formatStartAndVenue } from './formatSession';
 
-const PAGE_SIZE = 20;
-
-export function PastSessions() {
+/** Lists `pastSessions`, the result of `usePastSessions`. */
+export function PastSessions({ pastSessions, selectedSessionId, onSelect }) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
   const formatError = useErrorFormatter();
-  const isOnline = useConnectionStore((state) => state.isOnline);
-  const { sessions, error, hasMore, loadMore, retryLoad } = usePastSessions(isOnline);
+  const { sessions, isOnline, error, hasMore, loadMore, retryLoad } = pastSessions;
 
   return (
     <>
@@ -47,7 +41,8 @@ export function PastSessions() {
               title={session.setlistName}
               subtitle={`${formatStartAndVenue(session, i18n.language)}\n${formatSessionTotals(session, t)}`}
               hasChevron
-              onPress={() => navigation.navigate('LiveSummary', { sessionId: session.id })}
+              isHighlighted={session.id === selectedSessionId}
+              onPress={() => onSelect(session.id)}
             />
           ))}
         </RowGroup>
@@ -62,32 +57,6 @@ export function PastSessions() {
       </View>
     </>
   );
-}
-
-/** Loads the sessions again when the connection returns and when a session begins or ends. */
-function usePastSessions(isOnline) {
-  const startedSessions = useLiveStore((state) => state.startedSessions);
-  const loadStartedSessions = useLiveStore((state) => state.loadStartedSessions);
-  const liveSessionId = useLiveStore((state) => state.liveSession?.id);
-  const [request, setRequest] = useState({ maxCount: PAGE_SIZE });
-  const [error, setError] = useState(null);
-
-  useEffect(() => {
-    if (isOnline) loadStartedSessions(request.maxCount).then(() => setError(null), setError);
-  }, [isOnline, liveSessionId, loadStartedSessions, request]);
-
-  function requestSessions(maxCount) {
-    setError(null);
-    setRequest({ maxCount });
-  }
-
-  return {
-    sessions: startedSessions?.filter(({ id }) => id !== liveSessionId),
-    error,
-    hasMore: startedSessions?.length >= request.maxCount,
-    loadMore: () => requestSessions(request.maxCount + PAGE_SIZE),
-    retryLoad: () => requestSessions(request.maxCount),
-  };
 }
 
 const styles = StyleSheet.create({
