@@ -2,6 +2,7 @@ import { Fragment, memo } from 'react';
 import { Text, View } from 'react-native';
 import { splitAtBassNote } from '../../domain/layout/bassNote';
 import { WIDTH_TOLERANCE } from '../../domain/layout/chartMetrics';
+import { hyphenateSegment } from '../../domain/layout/hyphenateSegment';
 import { measureText } from '../../domain/layout/measureText';
 import { ChartText, preserveSpaces } from './ChartText';
 
@@ -57,7 +58,7 @@ function TextSegments({ row, metrics, styles, color }) {
           />
         )}
         <SegmentText
-          text={segment.text}
+          text={hyphenateSegment(segment, row.segments[index + 1], metrics)}
           kind={row.kind}
           styles={styles}
           headingColor={color}

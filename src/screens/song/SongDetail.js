@@ -21,8 +21,9 @@ import { useTranspose } from './useTranspose';
 export function SongDetail({ songId, setlistId, itemId, hasBackButton }) {
   const navigation = useNavigation();
   const openedSong = useOpenedSong({ songId, setlistId, itemId });
-  if (!openedSong.song)
+  if (!openedSong.song) {
     return <DocumentNotFound documentType="song" hasBackButton={hasBackButton} />;
+  }
   return (
     <SongContent
       {...openedSong}
