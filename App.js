@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { FONT_ASSETS } from './src/constants/fontAssets';
 import { AppProviders } from './src/contexts/AppProviders';
-import { useAccountStore, useStores } from './src/contexts/StoresContext';
+import { useAccountStore, useLibraryStore, useStores } from './src/contexts/StoresContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 SplashScreen.preventAutoHideAsync();
@@ -19,16 +19,29 @@ export function App({ services }) {
 }
 
 function AppContent() {
-  const stores = useStores();
+  const isDataLoaded = useStoredData();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isAccountLoaded = useAccountStore((state) => state.status !== 'loading');
   // If a font fails to load, the app still opens, in the system font.
-  const isReady = isAccountLoaded && (areFontsLoaded || Boolean(fontError));
+  const isReady = isDataLoaded && (areFontsLoaded || Boolean(fontError));
 
-  useEffect(() => stores.startSync(), [stores]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
   return <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>;
+}
+
+/** Starts the stores, and returns whether they have read what the first screen shows. */
+function useStoredData() {
+  const stores = useStores();
+  const status = useAccountStore((state) => state.status);
+  const isLibraryLoaded = useLibraryStore((state) => state.isLoaded);
+  const [hasLaunched, setHasLaunched] = useState(false);
+  const isAccountLoaded = status !== 'loading';
+
+  useEffect(() => stores.startSync(), [stores]);
+  if (!hasLaunched && isAccountLoaded && (status !== 'ready' || isLibraryLoaded)) {
+    setHasLaunched(true);
+  }
+  return hasLaunched && isAccountLoaded;
 }

@@ -84,8 +84,10 @@ export function createAccountLifecycle({ firebase, database, connectionMonitor }
   }
 
   async function restoreAccount() {
-    await scopes.loadDevice();
-    const account = await database.readRecord(DEVICE_TABLES.account);
+    const [account] = await Promise.all([
+      database.readRecord(DEVICE_TABLES.account),
+      scopes.loadDevice(),
+    ]);
     if (account) await enterUser(account.user, account.bandId);
     else store.setState(SIGNED_OUT_ACCOUNT);
     stopAuthListener = subscribeToUser(firebase, (user) => {

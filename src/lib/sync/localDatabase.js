@@ -17,6 +17,7 @@ export function createLocalDatabase(storage, onFlush) {
   const runInOrder = pLimit(1);
   const bufferedValues = new Map();
   let isFlushQueued = false;
+  let pendingKeys = null;
 
   const waitForWrites = () => runInOrder(() => null);
 
@@ -37,8 +38,12 @@ export function createLocalDatabase(storage, onFlush) {
     }
   }
 
+  /** Tables that are read together share one listing, which is long in a large library. */
   async function listKeys(prefix) {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    pendingKeys ??= storage.getAllKeys().finally(() => {
+      pendingKeys = null;
+    });
+    return (await pendingKeys).filter((key) => key.startsWith(prefix));
   }
 
   async function storeEntries(entries) {
@@ -48,6 +53,7 @@ export function createLocalDatabase(storage, onFlush) {
     const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
     if (pairs.length > 0) await storage.multiSet(pairs);
     if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+    pendingKeys = null;
   }
 
   async function flushBuffer() {

@@ -11,9 +11,14 @@ const getKey = ({ collectionName, documentId }) => `${collectionName}/${document
  * `onChange(collectionName, documentIds)` follows each change.
  */
 export async function loadMutationQueue({ database, tables, createId }, mirrors, onChange) {
-  const { records: mutationsByKey } = await database.readTable(tables.mutations);
-  let refusals = [...(await database.readTable(tables.refusals)).records.values()];
-  let deviceId = await database.readRecord(tables.deviceId);
+  const [{ records: mutationsByKey }, { records: refusalsById }, storedDeviceId] =
+    await Promise.all([
+      database.readTable(tables.mutations),
+      database.readTable(tables.refusals),
+      database.readRecord(tables.deviceId),
+    ]);
+  let refusals = [...refusalsById.values()];
+  let deviceId = storedDeviceId;
   // Without the lock, acknowledging a mutation could remove its successor while that is being stored.
   const runExclusively = pLimit(1);
 

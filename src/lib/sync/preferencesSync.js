@@ -27,9 +27,13 @@ const TABLE_NAMES = ['profile', 'songPreferences'];
 export async function startPreferencesSync(context, { userId, getBandId }, onChange) {
   const { firebase, database, timing } = context;
   const tables = getUserTables(userId);
-  const records = {};
-  for (const name of TABLE_NAMES) records[name] = (await database.readTable(tables[name])).records;
-  let cursorMicros = (await database.readRecord(tables.songPreferencesCursor)) ?? 0;
+  const [profileTable, songTable, storedCursorMicros] = await Promise.all([
+    database.readTable(tables.profile),
+    database.readTable(tables.songPreferences),
+    database.readRecord(tables.songPreferencesCursor),
+  ]);
+  const records = { profile: profileTable.records, songPreferences: songTable.records };
+  let cursorMicros = storedCursorMicros ?? 0;
   let isStopped = false;
 
   function listPending() {
