@@ -11,7 +11,8 @@ export {
 export { createBand } from './bands/createBand.js';
 export { joinBand } from './bands/joinBand.js';
 export { leaveBand } from './bands/leaveBand.js';
-export * from './guest/index.js';
+export { handleGuestRequest } from './guest/index.js';
 export { createLiveSession } from './live/createLiveSession.js';
 export { getServerTime } from './live/getServerTime.js';
 export { endLiveSession, setGuestWindow, takeOverLiveSession } from './live/sessionControls.js';
+export { recordTipResult, setTipSettings, setTipsEnabled } from './tips/callables.js';

@@ -1,4 +1,4 @@
-/* The colours are those of the dark palette in src/constants/theme.js. */
+/* The colours are based on the palettes in src/constants/theme.js. */
 :root {
   --background: #14171e;
   --surface: #1e232d;
@@ -12,8 +12,31 @@
   --amber: #ffc25c;
   --error: #ff8085;
   --success: #62dca8;
+  --amber-tint: #353027;
+  --bar-neutral: #414b5e;
+  --bar-highlighted: #1b76c4;
   color-scheme: dark;
   -webkit-text-size-adjust: 100%;
+}
+
+@media (prefers-color-scheme: light) {
+  :root {
+    --background: #f3f5f9;
+    --surface: #fff;
+    --surface-elevated: #e7ebf2;
+    --border: #d8dee8;
+    --text-primary: #141a24;
+    --text-secondary: #434f63;
+    --text-tertiary: #59657a;
+    --accent: #1263a8;
+    --amber: #9a4a00;
+    --error: #be2337;
+    --success: #0a7048;
+    --amber-tint: #f7eada;
+    --bar-neutral: #c5cddb;
+    --bar-highlighted: #69bdf7;
+    color-scheme: light;
+  }
 }
 
 * {

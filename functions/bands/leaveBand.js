@@ -1,9 +1,10 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { createCallableError, defineCallable } from '../callables/defineCallable.js';
-import { documentIdSchema, requireMembership } from '../callables/guards.js';
+import { requireMembership } from '../callables/guards.js';
 import { getBandReference, getMembershipReference } from '../callables/references.js';
 import { endSession, findActiveSession, transferLeadership } from '../live/sessions.js';
+import { documentIdSchema } from '../shared/documentIdSchema.js';
 import { getInviteCodeReference } from './inviteCodes.js';
 
 const CONTENT_COLLECTION_NAMES = ['songs', 'setlists', 'sessions'];

@@ -3,7 +3,7 @@ import {
   getGuestTokenReference,
   getSessionReference,
 } from '../callables/references.js';
-import { pathSegmentSchema } from '../shared/guestSchema.js';
+import { documentIdSchema } from '../shared/documentIdSchema.js';
 import { isSessionExpired } from '../shared/liveSession.js';
 
 function isOpenToToken(session, guestToken) {
@@ -20,7 +20,7 @@ function isOpenToToken(session, guestToken) {
  * `guestToken`. Returns null alike for a closed, rotated, ended, expired or unknown token.
  */
 export async function findGuestWindow(guestToken) {
-  if (!pathSegmentSchema.safeParse(guestToken).success) {
+  if (!documentIdSchema.safeParse(guestToken).success) {
     return null;
   }
   const tokenSnapshot = await getGuestTokenReference(guestToken).get();

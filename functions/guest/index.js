@@ -1,6 +1,4 @@
 import { onRequest } from 'firebase-functions/v2/https';
 import { createGuestApp } from './guestApp.js';
 
-export { recordTipResult, setTipSettings, setTipsEnabled } from '../tips/callables.js';
-
 export const handleGuestRequest = onRequest(createGuestApp());

@@ -1,11 +1,11 @@
 import { logger } from 'firebase-functions/logger';
-import { pathSegmentSchema } from '../shared/guestSchema.js';
+import { documentIdSchema } from '../shared/documentIdSchema.js';
 import { MAX_GUEST_NAME_LENGTH, MAX_REQUEST_SONG_LENGTH } from '../shared/limits.js';
 import { setlistContentSchema } from '../shared/setlistSchema.js';
 import { getTipOptions } from './guestTips.js';
 import { findGuestWindow } from './guestWindow.js';
+import { getVisiblePoll } from './polls.js';
 import { getSongTitles } from './songTitles.js';
-import { getOpenPoll } from './votes.js';
 
 const CLOSED_STATE = { isOpen: false };
 
@@ -50,7 +50,7 @@ async function getRunningOrder(guestWindow) {
   const items = await getSetlistItems(guestWindow);
   // The current song stays on the page when its item is removed from the setlist.
   const songIds = [...items.map(({ songId }) => songId), session.currentSongId].filter(
-    (songId) => pathSegmentSchema.safeParse(songId).success,
+    (songId) => documentIdSchema.safeParse(songId).success,
   );
   const songsById = await getSongTitles(guestWindow.bandReference, songIds);
   const currentSong = songsById.get(session.currentSongId) ?? null;
@@ -73,7 +73,7 @@ export async function getSharedState(guestToken) {
   const [bandSnapshot, runningOrder, poll] = await Promise.all([
     guestWindow.bandReference.get(),
     getRunningOrder(guestWindow),
-    getOpenPoll(guestWindow),
+    getVisiblePoll(guestWindow),
   ]);
   if (!bandSnapshot.exists) {
     return CLOSED_STATE;

@@ -1,8 +1,7 @@
 import { FieldValue, getFirestore, GrpcStatus } from 'firebase-admin/firestore';
-import { z } from 'zod';
-import { MAX_POLL_OPTION_COUNT, MIN_POLL_OPTION_COUNT } from '../shared/limits.js';
 import { GuestError } from './guestError.js';
-import { assertCapacity, countDocuments } from './quotas.js';
+import { parsePoll } from './polls.js';
+import { assertCapacity } from './quotas.js';
 import { createTtlCache } from './ttlCache.js';
 
 const MAX_VOTE_COUNT_PER_POLL = 5000;
@@ -10,34 +9,8 @@ const CAPACITY_CHECK_TTL_MS = 2000;
 
 const capacityCheckCache = createTtlCache(CAPACITY_CHECK_TTL_MS);
 
-const openPollSchema = z.object({
-  question: z.string(),
-  options: z.array(z.string()).min(MIN_POLL_OPTION_COUNT).max(MAX_POLL_OPTION_COUNT),
-  open: z.literal(true),
-});
-
 function getActivePollReference({ sessionReference, session }) {
   return session.activePollId && sessionReference.collection('polls').doc(session.activePollId);
-}
-
-/** Returns the open poll as `{ id, question, options: [{ text, voteCount }] }`, or null. */
-export async function getOpenPoll(guestWindow) {
-  const pollReference = getActivePollReference(guestWindow);
-  if (!pollReference) {
-    return null;
-  }
-  const { data: poll } = openPollSchema.safeParse((await pollReference.get()).data());
-  if (!poll) {
-    return null;
-  }
-  const votes = pollReference.collection('votes');
-  const options = await Promise.all(
-    poll.options.map(async (text, optionIndex) => ({
-      text,
-      voteCount: await countDocuments(votes.where('optionIndex', '==', optionIndex)),
-    })),
-  );
-  return { id: pollReference.id, question: poll.question, options };
 }
 
 /** Returns the `vote` part of the device state: the vote in the active poll, or null. */
@@ -71,9 +44,8 @@ export async function castVote(guest, { pollId, optionIndex }) {
   await assertVoteCapacity(votes);
   try {
     await getFirestore().runTransaction(async (transaction) => {
-      const pollSnapshot = await transaction.get(pollReference);
-      const { data: poll } = openPollSchema.safeParse(pollSnapshot.data());
-      if (!poll) {
+      const poll = parsePoll(await transaction.get(pollReference));
+      if (!poll?.open) {
         throw new GuestError('pollClosed');
       }
       if (optionIndex >= poll.options.length) {

@@ -1,38 +1,30 @@
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
-import { createCallableError, defineCallable } from '../callables/defineCallable.js';
-import { documentIdSchema, requireMembership } from '../callables/guards.js';
+import { FieldValue } from 'firebase-admin/firestore';
+import { defineMemberCallable } from '../callables/bandCallables.js';
+import { createCallableError } from '../callables/defineCallable.js';
 import { getBandReference } from '../callables/references.js';
+import { documentIdSchema } from '../shared/documentIdSchema.js';
 import { isSessionExpired, isSessionReplaceable } from '../shared/liveSession.js';
 import { createGuestToken } from './guestTokens.js';
 import { endSession, findActiveSession, getIdleInterval } from './sessions.js';
 
-const inputSchema = z.object({
-  bandId: documentIdSchema,
-  setlistId: documentIdSchema,
-  replacedSessionId: documentIdSchema.nullish(),
-});
+export const createLiveSession = defineMemberCallable(
+  { setlistId: documentIdSchema, replacedSessionId: documentIdSchema.nullish() },
+  async (transaction, { bandId, setlistId, replacedSessionId }, { userId }) => {
+    const setlistSnapshot = await requireSetlist(transaction, { bandId, setlistId });
+    const bandSnapshot = await transaction.get(getBandReference(bandId));
+    const activeSnapshot = await findActiveSession(transaction, bandSnapshot);
 
-export const createLiveSession = defineCallable(
-  inputSchema,
-  ({ input: { bandId, setlistId, replacedSessionId }, userId }) =>
-    getFirestore().runTransaction(async (transaction) => {
-      await requireMembership(transaction, { bandId, userId });
-      const setlistSnapshot = await requireSetlist(transaction, { bandId, setlistId });
-      const bandSnapshot = await transaction.get(getBandReference(bandId));
-      const activeSnapshot = await findActiveSession(transaction, bandSnapshot);
-
-      if (activeSnapshot) {
-        if (isRetryOf(activeSnapshot, { userId, setlistId })) {
-          return { sessionId: activeSnapshot.id };
-        }
-        assertReplacementAllowed(activeSnapshot, replacedSessionId);
-        await endSession(transaction, activeSnapshot);
+    if (activeSnapshot) {
+      if (isRetryOf(activeSnapshot, { userId, setlistId })) {
+        return { sessionId: activeSnapshot.id };
       }
-      const sessionId = createSession(transaction, { bandId, setlistSnapshot, leaderId: userId });
-      transaction.update(bandSnapshot.ref, { activeSessionId: sessionId });
-      return { sessionId };
-    }),
+      assertReplacementAllowed(activeSnapshot, replacedSessionId);
+      await endSession(transaction, activeSnapshot);
+    }
+    const sessionId = createSession(transaction, { bandId, setlistSnapshot, leaderId: userId });
+    transaction.update(bandSnapshot.ref, { activeSessionId: sessionId });
+    return { sessionId };
+  },
 );
 
 async function requireSetlist(transaction, { bandId, setlistId }) {

@@ -1,14 +1,7 @@
-import { z } from 'zod';
 import { createCallableError } from '../callables/defineCallable.js';
-import { documentIdSchema } from '../callables/guards.js';
 import { getSessionReference } from '../callables/references.js';
 import { isSessionExpired } from '../shared/liveSession.js';
 import { getIdleInterval } from './sessions.js';
-
-export const sessionInputSchema = z.object({
-  bandId: documentIdSchema,
-  sessionId: documentIdSchema,
-});
 
 /** Returns the session's snapshot, or throws `sessionNotFound`. */
 export async function requireSession(transaction, { bandId, sessionId }) {

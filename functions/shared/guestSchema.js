@@ -1,13 +1,11 @@
 import { z } from 'zod';
+import { documentIdSchema } from './documentIdSchema.js';
 import {
   MAX_GUEST_NAME_LENGTH,
   MAX_REQUEST_SONG_LENGTH,
   MAX_TIP_AMOUNT,
   MIN_TIP_AMOUNT,
 } from './limits.js';
-
-/** One segment of a document path. Firestore reserves ids of the form __name__. */
-export const pathSegmentSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
 
 /** A random id that the guest's browser generates. */
 const clientIdSchema = z.string().regex(/^[\w-]{16,64}$/);
@@ -29,11 +27,11 @@ export const songRequestSchema = z.object({
     .transform((guestName) => guestName || null),
 });
 
-export const voteSchema = z.object({ pollId: pathSegmentSchema, optionIndex: z.int().min(0) });
+export const voteSchema = z.object({ pollId: documentIdSchema, optionIndex: z.int().min(0) });
 
 export const guestTipSchema = z.object({
   idempotencyKey: clientIdSchema,
   amount: z.int().min(MIN_TIP_AMOUNT).max(MAX_TIP_AMOUNT),
 });
 
-export const tipFailureSchema = z.object({ tipId: pathSegmentSchema });
+export const tipFailureSchema = z.object({ tipId: documentIdSchema });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { documentIdSchema } from './documentIdSchema.js';
 import { keySchema } from './keySchema.js';
 import {
   MAX_BREAK_MIN,
@@ -13,11 +14,7 @@ const setItemSchema = z.object({
   id: z.string().min(1),
   kind: z.enum(['set', 'break', 'song']),
   // The guest function builds a document path from songId, so it must be one path segment.
-  songId: z
-    .string()
-    .regex(/^[A-Za-z0-9][\w-]{0,127}$/)
-    .nullable()
-    .default(null),
+  songId: documentIdSchema.nullable().default(null),
   /** A set's typed name. With null, readers number the set in their own language. */
   title: z.string().max(MAX_LABEL_LENGTH).nullable().default(null),
   note: z.string().max(MAX_ITEM_NOTE_LENGTH).nullable().default(null),

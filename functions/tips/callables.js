@@ -1,22 +1,10 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { createCallableError, defineCallable } from '../callables/defineCallable.js';
-import { documentIdSchema, requireAdmin } from '../callables/guards.js';
+import { defineAdminCallable } from '../callables/bandCallables.js';
+import { createCallableError } from '../callables/defineCallable.js';
 import { getBandReference, getSessionReference } from '../callables/references.js';
+import { documentIdSchema } from '../shared/documentIdSchema.js';
 import { tipSettingsSchema } from '../shared/tipSchema.js';
 import { recordPaymentResult } from './payments.js';
-
-/** Defines a callable whose `applyChange(transaction, input)` runs only for an admin of bandId. */
-function defineAdminCallable(inputShape, applyChange) {
-  return defineCallable(
-    z.object({ bandId: documentIdSchema, ...inputShape }),
-    ({ input, userId }) =>
-      getFirestore().runTransaction(async (transaction) => {
-        await requireAdmin(transaction, { bandId: input.bandId, userId });
-        await applyChange(transaction, input);
-      }),
-  );
-}
 
 /** A `tipSettings` of null removes the payment details and turns tipping off. */
 export const setTipSettings = defineAdminCallable(

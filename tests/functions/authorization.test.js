@@ -1,5 +1,13 @@
 import { invokeCallable } from '../support/callables';
-import { getOutcome, NEW_MEMBER_FIELDS, seedLiveBand, seedTestBand } from './bandFixture';
+import {
+  getOutcome,
+  NEW_MEMBER_FIELDS,
+  seedLiveBand,
+  seedTestBand,
+  stubAuthAccounts,
+} from './bandFixture';
+
+stubAuthAccounts();
 
 const ADMIN_CALLABLES = [
   'renameBand',
@@ -7,6 +15,9 @@ const ADMIN_CALLABLES = [
   'promoteMember',
   'removeMember',
   'takeOverLiveSession',
+  'setTipSettings',
+  'setTipsEnabled',
+  'recordTipResult',
 ];
 const LEADER_CALLABLES = ['endLiveSession', 'setGuestWindow'];
 const BAND_CALLABLES = [...ADMIN_CALLABLES, ...LEADER_CALLABLES, 'leaveBand', 'createLiveSession'];
@@ -33,6 +44,10 @@ function getCallOutcome(name, user, overrides = {}) {
     userId: leader.userId,
     name: 'Renamed',
     isOpen: true,
+    tipSettings: null,
+    isEnabled: false,
+    tipId: 'tip',
+    status: 'paid',
   };
   return getOutcome(invokeCallable(name, { ...input, ...overrides }, user));
 }

@@ -1,11 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { Timestamp } from 'firebase-admin/firestore';
-import { adminFirestore } from '../../dev/seed/adminClients';
+import { adminAuth, adminFirestore } from '../../dev/seed/adminClients';
 import { seedBand } from '../../dev/seed/seedDocuments';
 import { buildSetlist, buildSong } from '../support/builders';
 import { seedLiveSession } from '../support/seedLiveSession';
 
 export const NEW_MEMBER_FIELDS = { instrument: 'bass', displayName: 'Bassist' };
+
+/**
+ * Makes a test file seed its users without Auth accounts, the slowest part of a band. The callers
+ * of `invokeCallable` never sign in.
+ */
+export function stubAuthAccounts() {
+  jest.spyOn(adminAuth, 'createUser').mockImplementation(async () => ({ uid: randomUUID() }));
+}
 
 /**
  * Seeds a band with a song, a setlist and `memberCount` users: `admin`, then the plain members
@@ -37,6 +46,14 @@ export async function seedLiveBand(sessionFields = {}) {
   return { ...band, ...session, sessionPath: `${band.bandPath}/sessions/${session.sessionId}` };
 }
 
+export function seedJoinFailures(
+  { userId },
+  failureCount,
+  expiresAt = dayjs().add(1, 'hour').toDate(),
+) {
+  return adminFirestore.doc(`rateLimits/joinBand_${userId}`).set({ failureCount, expiresAt });
+}
+
 /** Returns the data of the document at `path`, or null if it does not exist. */
 export async function readDocument(path) {
   return (await adminFirestore.doc(path).get()).data() ?? null;
@@ -52,10 +69,6 @@ export function getOutcome(call) {
     () => 'ok',
     (error) => error.details?.reason ?? Promise.reject(error),
   );
-}
-
-export async function getSortedOutcomes(calls) {
-  return (await Promise.all(calls.map(getOutcome))).sort();
 }
 
 /** @example getPastTimestamp(30, 'minutes') */

@@ -2,6 +2,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { invokeCallable } from '../support/callables';
 import { setUpGuestServer } from '../support/guestServer';
 import { listStoredDocuments, seedGuestSession, seedPoll } from '../support/guestSession';
+import { stubAuthAccounts } from './bandFixture';
+
+stubAuthAccounts();
 
 const HOUR_MS = 60 * 60 * 1000;
 const connectDevice = setUpGuestServer();

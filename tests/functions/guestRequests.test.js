@@ -3,6 +3,9 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../dev/seed/adminClients';
 import { countParallelStatuses, setUpGuestServer } from '../support/guestServer';
 import { listStoredDocuments, seedGuestDocuments, seedGuestSession } from '../support/guestSession';
+import { stubAuthAccounts } from './bandFixture';
+
+stubAuthAccounts();
 
 const MINUTE_MS = 60_000;
 const connectDevice = setUpGuestServer();

@@ -3,6 +3,9 @@ import { logger } from 'firebase-functions/logger';
 import { buildSetItem, buildSetlist, buildSong } from '../support/builders';
 import { setUpGuestServer } from '../support/guestServer';
 import { seedGuestSession } from '../support/guestSession';
+import { stubAuthAccounts } from './bandFixture';
+
+stubAuthAccounts();
 
 const connectDevice = setUpGuestServer();
 

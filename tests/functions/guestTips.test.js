@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { countParallelStatuses, setUpGuestServer } from '../support/guestServer';
 import { listStoredDocuments, seedGuestSession } from '../support/guestSession';
+import { stubAuthAccounts } from './bandFixture';
+
+stubAuthAccounts();
 
 const connectDevice = setUpGuestServer();
 let guestSession;

@@ -1,10 +1,15 @@
+import { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { countParallelStatuses, setUpGuestServer } from '../support/guestServer';
 import {
+  closeSeededPoll,
   listStoredDocuments,
   seedGuestDocuments,
   seedGuestSession,
   seedPoll,
 } from '../support/guestSession';
+import { getPastTimestamp, stubAuthAccounts } from './bandFixture';
+
+stubAuthAccounts();
 
 const connectDevice = setUpGuestServer();
 let guestSession;
@@ -28,6 +33,7 @@ test('a vote is counted in the shared state', async () => {
   expect((await device.getSharedState()).body.poll).toEqual({
     id: pollId,
     question: 'Which encore?',
+    isOpen: true,
     options: [
       { text: 'Two Left Shoes', voteCount: 0 },
       { text: 'Harbour Lights Out', voteCount: 1 },
@@ -84,6 +90,46 @@ test.each([
   const response = await device.sendVote({ pollId });
 
   expect(response).toMatchObject({ status: 409, body: { reason: 'pollClosed' } });
+});
+
+test('a poll that closed without a vote is not in the shared state', async () => {
+  await closeSeededPoll(guestSession, pollReference);
+
+  expect((await device.getSharedState()).body.poll).toBeNull();
+});
+
+describe('a closed poll', () => {
+  beforeEach(async () => {
+    await seedGuestDocuments(pollReference.collection('votes'), 2, { optionIndex: 1 });
+    await closeSeededPoll(guestSession, pollReference);
+  });
+
+  test('has its final result in the shared state', async () => {
+    expect((await device.getSharedState()).body.poll).toMatchObject({
+      isOpen: false,
+      options: [{ voteCount: 0 }, { voteCount: 2 }],
+    });
+  });
+
+  test('is replaced by the next poll', async () => {
+    await seedPoll(guestSession, { question: 'Fast or slow?' });
+
+    expect((await device.getSharedState()).body.poll.question).toBe('Fast or slow?');
+  });
+
+  test.each([
+    [9, expect.objectContaining({ isOpen: false })],
+    [10, null],
+  ])('is visible for less than 10 minutes, checked after %i', async (ageMin, expectedPoll) => {
+    // Firestore sets updateTime, so it cannot be seeded.
+    const updateTimeSpy = jest
+      .spyOn(QueryDocumentSnapshot.prototype, 'updateTime', 'get')
+      .mockReturnValue(getPastTimestamp(ageMin, 'minutes'));
+
+    const { body } = await device.getSharedState().finally(() => updateTimeSpy.mockRestore());
+
+    expect(body.poll).toEqual(expectedPoll);
+  });
 });
 
 test('a poll with 5,000 votes takes no more', async () => {

@@ -1,7 +1,15 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../dev/seed/adminClients';
 import { invokeCallable } from '../support/callables';
-import { getOutcome, getPastTimestamp, readDocument, seedLiveBand } from './bandFixture';
+import {
+  getOutcome,
+  getPastTimestamp,
+  readDocument,
+  seedLiveBand,
+  stubAuthAccounts,
+} from './bandFixture';
+
+stubAuthAccounts();
 
 const INACTIVE_SESSIONS = [
   ['ended', { state: 'ended' }],

@@ -12,11 +12,12 @@ const USER_IDS = ['admin', 'leader', 'member', 'outsider'];
 const DEADLINE_MARGIN_MS = 60_000;
 
 /**
- * Registers hooks that reset the project `projectId` to `buildStoredDocuments()` before each test.
- * Each test file passes its own id, so files can run in parallel. Returns `clients`, a Firestore
- * client per user id and `signedOut`, and `serverFirestore`, which bypasses the rules.
+ * Registers hooks that reset the project `projectId` to `buildStoredDocuments()` before each test
+ * and delete `createdPaths`, the documents that several tests create. Each test file passes its
+ * own id. Returns `clients`, a Firestore client per user id and `signedOut`, and
+ * `serverFirestore`, which bypasses the rules.
  */
-export function setUpRulesEnvironment(projectId) {
+export function setUpRulesEnvironment(projectId, { createdPaths = [] } = {}) {
   const clients = {};
   const serverFirestore = getFirestore(initializeApp({ projectId }, projectId));
   let environment;
@@ -29,6 +30,7 @@ export function setUpRulesEnvironment(projectId) {
       projectId,
       firestore: { host: LOOPBACK_HOST, port: EMULATOR_PORTS.firestore, rules },
     });
+    await environment.clearFirestore();
     clients.signedOut = environment.unauthenticatedContext().firestore();
     for (const userId of USER_IDS) {
       clients[userId] = environment.authenticatedContext(userId).firestore();
@@ -36,8 +38,8 @@ export function setUpRulesEnvironment(projectId) {
   });
 
   beforeEach(async () => {
-    await environment.clearFirestore();
     const batch = serverFirestore.batch();
+    createdPaths.forEach((path) => batch.delete(serverFirestore.doc(path)));
     for (const [path, data] of Object.entries(buildStoredDocuments())) {
       batch.set(serverFirestore.doc(path), data);
     }

@@ -12,7 +12,9 @@ import {
   SONG_PATH,
 } from './storedDocuments';
 
-const { clients, serverFirestore } = setUpRulesEnvironment('demo-rules-library');
+const { clients, serverFirestore } = setUpRulesEnvironment('demo-rules-library', {
+  createdPaths: [`${SONG_PATH}Copy`, `${SETLIST_PATH}Copy`],
+});
 
 function saveChanges(path, changes) {
   return clients.member.doc(path).update(buildVersionedWrite(changes));

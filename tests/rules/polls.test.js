@@ -3,9 +3,11 @@ import { serverTimestamp } from 'firebase/firestore';
 import { buildLeaderWrite, setUpRulesEnvironment } from './environment';
 import { POLL_PATH, SESSION_PATH } from './storedDocuments';
 
-const { clients, serverFirestore } = setUpRulesEnvironment('demo-rules-polls');
-
 const NEW_POLL_PATH = `${SESSION_PATH}/polls/newPoll`;
+
+const { clients, serverFirestore } = setUpRulesEnvironment('demo-rules-polls', {
+  createdPaths: [NEW_POLL_PATH],
+});
 
 function buildPoll(overrides = {}) {
   return {

@@ -119,9 +119,11 @@ test.each([
   ['endedAt', REQUEST_TIME],
 ])('the leader cannot write %s', (field, value) => assertFails(updateSession({ [field]: value })));
 
-test('the leader edits the setlist, the session and 50 requests in one transaction', async () => {
-  const requestPaths = Array.from({ length: 50 }, (_, index) => `${REQUEST_PATH}${index}`);
-  await Promise.all(requestPaths.map((path) => serverFirestore.doc(path).set({ state: 'new' })));
+test('the leader edits the setlist, the session and 250 requests in one transaction', async () => {
+  const requestPaths = Array.from({ length: 250 }, (_, index) => `${REQUEST_PATH}${index}`);
+  const batch = serverFirestore.batch();
+  requestPaths.forEach((path) => batch.set(serverFirestore.doc(path), { state: 'new' }));
+  await batch.commit();
   const { leader } = clients;
 
   await assertSucceeds(

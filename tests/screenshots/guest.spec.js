@@ -1,24 +1,31 @@
 import { HOSTING_ORIGIN } from '../../dev/emulatorConfig';
-import ENGLISH_MESSAGES from '../../web/guest/locales/en.json';
-import TURKISH_MESSAGES from '../../web/guest/locales/tr.json';
 import { getButton } from '../support/appDriver';
 import { buildSetItem, buildSetlist, buildSong } from '../support/builders';
-import { test } from '../support/e2eTest';
-import { advanceToNextPoll, openGuestPage, updateMatchingDocuments } from '../support/guestPage';
+import { DEVICES } from '../support/devices';
+import {
+  advanceToNextPoll,
+  GUEST_MESSAGES,
+  openGuestPage,
+  updateMatchingDocuments,
+} from '../support/guestPage';
 import {
   buildPlayingFields,
+  closeSeededPoll,
   seedGuestDocuments,
   seedGuestSession,
   seedPoll,
 } from '../support/guestSession';
 import { defineScreenshots } from '../support/screenshots';
 
-const MESSAGES = { en: ENGLISH_MESSAGES, tr: TURKISH_MESSAGES };
+/** Guests bring narrower phones than the app supports. */
+const SMALLEST_VIEWPORT = { width: 320, height: 568 };
 const SONG_TITLES = ['Amber Avenue', 'River Road', 'Çınar Altında', 'İskele', 'Two Left Shoes'];
 
 function defineGuestScreenshots(scenarioName, sessionFields, runScenario) {
-  defineScreenshots(scenarioName, async ({ page, language, profile, captureScreen }) => {
-    test.skip(profile.theme === 'light', 'The guest page has only a dark theme.');
+  defineScreenshots(scenarioName, async ({ page, language, captureScreen }) => {
+    if (page.viewportSize().width === DEVICES.smallPhone.viewport.width) {
+      await page.setViewportSize(SMALLEST_VIEWPORT);
+    }
     const songs = SONG_TITLES.map((title) => buildSong({ title }));
     const setlist = buildSetlist({ songs });
     setlist.items.splice(4, 0, buildSetItem({ kind: 'break' }), buildSetItem({ kind: 'set' }));
@@ -31,7 +38,7 @@ function defineGuestScreenshots(scenarioName, sessionFields, runScenario) {
       await captureScreen(screenName);
     }
 
-    await runScenario({ page, messages: MESSAGES[language], guestSession, captureState });
+    await runScenario({ page, messages: GUEST_MESSAGES[language], guestSession, captureState });
   });
 }
 
@@ -49,13 +56,17 @@ defineGuestScreenshots('guest', { state: 'ready', guestOpen: false }, async (sce
   await updateSession({ ...buildPlayingFields(guestSession.setlist, 1), state: 'break' });
   await captureState('break', messages.breakTitle);
 
-  const votes = (await seedPoll(guestSession)).collection('votes');
+  const pollReference = await seedPoll(guestSession);
+  const votes = pollReference.collection('votes');
   await seedGuestDocuments(votes, 14, { optionIndex: 0 });
   await seedGuestDocuments(votes, 9, { optionIndex: 1 });
   await updateSession({ state: 'playing' });
   await captureState('playing', 'Which encore?');
   await getButton(page, 'Two Left Shoes').tap();
   await captureState('poll-results', messages.results);
+  await closeSeededPoll(guestSession, pollReference);
+  await advanceToNextPoll(page);
+  await captureState('poll-closed', messages.finalResult);
   await captureState('setlist', messages.privacy);
 
   const privacyPath = await page.getByRole('link', { name: messages.privacy }).getAttribute('href');

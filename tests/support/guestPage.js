@@ -1,4 +1,13 @@
 import { HOSTING_ORIGIN } from '../../dev/emulatorConfig';
+import ENGLISH_PAGE_MESSAGES from '../../web/guest/locales/en/page.json';
+import ENGLISH_TIP_MESSAGES from '../../web/guest/locales/en/tipDialog.json';
+import TURKISH_PAGE_MESSAGES from '../../web/guest/locales/tr/page.json';
+import TURKISH_TIP_MESSAGES from '../../web/guest/locales/tr/tipDialog.json';
+
+export const GUEST_MESSAGES = {
+  en: { ...ENGLISH_PAGE_MESSAGES, ...ENGLISH_TIP_MESSAGES },
+  tr: { ...TURKISH_PAGE_MESSAGES, ...TURKISH_TIP_MESSAGES },
+};
 
 /** Covers the page's poll intervals for both the shared state and the device state. */
 const POLL_INTERVAL_MS = 10_000;

@@ -61,6 +61,14 @@ export async function seedPoll({ sessionId, sessionReference }, overrides = {}) 
   return pollReference;
 }
 
+export function closeSeededPoll({ sessionReference }, pollReference) {
+  return adminFirestore
+    .batch()
+    .update(pollReference, { open: false })
+    .update(sessionReference, { activePollId: null })
+    .commit();
+}
+
 /** Adds `count` documents with `fields` to `collection`, each from a different device. */
 export async function seedGuestDocuments(collection, count, fields = {}) {
   const batch = adminFirestore.batch();

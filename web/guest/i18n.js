@@ -1,8 +1,9 @@
 import { bindView } from './dom.js';
-import { readStoredValue, writeStoredValue } from './storage.js';
-import { getState, setState } from './store.js';
+import { getState, readStoredValue, setState, writeStoredValue } from './store.js';
 
 const LANGUAGES = ['en', 'tr'];
+
+const namespaces = new Set(['page']);
 
 export function detectLanguage() {
   const browserLanguages = navigator.languages.map((tag) => tag.split('-')[0]);
@@ -15,8 +16,19 @@ export function getOtherLanguage() {
 }
 
 export async function loadLanguage(language) {
-  const response = await fetch(`/guest/locales/${language}.json`);
-  setState({ language, messages: await response.json() });
+  const messageFiles = await Promise.all(
+    [...namespaces].map(async (namespace) => {
+      const response = await fetch(`/guest/locales/${language}/${namespace}.json`);
+      return response.json();
+    }),
+  );
+  // The current messages can include a namespace that was added during the download.
+  setState({ language, messages: Object.assign({}, getState().messages, ...messageFiles) });
+}
+
+export function loadNamespace(namespace) {
+  namespaces.add(namespace);
+  return loadLanguage(getState().language);
 }
 
 export async function switchLanguage() {

@@ -1,12 +1,10 @@
-import { bindView, createElement } from './dom.js';
+import { startPolling } from './api.js';
+import { bindView, createElement, renderEmptyState, renderNotice } from './dom.js';
 import { detectLanguage, getText, loadLanguage } from './i18n.js';
-import { startPolling } from './polling.js';
 import { subscribeToState } from './store.js';
-import { createHeader, createNowPlayingCard } from './views/header.js';
-import { renderEmptyState, renderNotice } from './views/parts.js';
 import { createPollCard } from './views/poll.js';
 import { createRequestCard } from './views/requests.js';
-import { createSetlist } from './views/setlist.js';
+import { createHeader, createNowPlayingCard, createSetlist } from './views/session.js';
 import { createTipBar } from './views/tips.js';
 
 await loadLanguage(detectLanguage());
@@ -49,7 +47,7 @@ subscribeToState(({ language, shared }) => {
   openView.hidden = !shared.isOpen;
 });
 
-document.body.append(
+document.body.replaceChildren(
   createElement('main', {}, offlineBanner, createHeader(), closedView, openView),
   footer,
   createTipBar(),

@@ -1,7 +1,6 @@
-import { callEndpoint, createRandomId } from './api.js';
+import { callEndpoint, createRandomId, mergeDeviceState } from './api.js';
 import { bindView, createElement } from './dom.js';
 import { getText } from './i18n.js';
-import { mergeDeviceState } from './polling.js';
 import { notifyListeners } from './store.js';
 
 const COMMON_ERROR_KEYS = { offline: 'notSent', capacityReached: 'capacityReached' };

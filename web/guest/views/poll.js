@@ -1,37 +1,53 @@
-import { bindView, createElement } from '../dom.js';
+import { refreshDeviceState } from '../api.js';
+import { bindView, createElement, renderButton, renderIcon } from '../dom.js';
 import { formatNumber, getText } from '../i18n.js';
-import { refreshDeviceState } from '../polling.js';
 import { getState, subscribeToState } from '../store.js';
 import { createWriteAction } from '../writeAction.js';
-import { renderButton, renderIcon } from './parts.js';
+
+const LABEL_KEYS = { voting: 'vote', voted: 'results', closed: 'finalResult' };
+const RESULT_CONTENT = {
+  voted: { iconName: 'check', highlightKey: 'yourVote', totalKey: 'voteTotal' },
+  closed: { iconName: 'trophy', highlightKey: 'mostVotes', totalKey: 'finalTotal' },
+};
 
 /** The floor of the chosen option's count, since cached counts can predate the guest's vote. */
 let minVoteCount = 1;
 
-/** Leaves the counts out until the guest has voted, so other votes do not replace the buttons. */
+/** Highlights the guest's vote in an open poll, and the options with most votes in a closed one. */
 function selectPoll({ shared: { poll }, device: { vote } }) {
   if (!poll) {
     return null;
   }
-  if (vote?.pollId !== poll.id) {
-    return { ...poll, options: poll.options.map(({ text }) => ({ text })) };
+  if (!poll.isOpen) {
+    const maxVoteCount = Math.max(...poll.options.map(({ voteCount }) => voteCount));
+    const options = poll.options.map((option) => ({
+      ...option,
+      isHighlighted: option.voteCount === maxVoteCount,
+    }));
+    return { ...poll, options, step: 'closed' };
   }
-  const options = poll.options.map(({ text, voteCount }, optionIndex) => {
-    const isChosen = optionIndex === vote.optionIndex;
-    return { text, isChosen, voteCount: isChosen ? Math.max(voteCount, minVoteCount) : voteCount };
-  });
-  return { ...poll, options, hasVoted: true };
+  if (vote?.pollId !== poll.id) {
+    // Without the counts, other guests' votes do not replace the buttons.
+    return { ...poll, options: poll.options.map(({ text }) => ({ text })), step: 'voting' };
+  }
+  const options = poll.options.map((option, optionIndex) =>
+    optionIndex === vote.optionIndex
+      ? { ...option, isHighlighted: true, voteCount: Math.max(option.voteCount, minVoteCount) }
+      : option,
+  );
+  return { ...poll, options, step: 'voted' };
 }
 
-function renderResults({ options }) {
+function renderResults({ options, step }) {
+  const { iconName, highlightKey, totalKey } = RESULT_CONTENT[step];
   const count = options.reduce((sum, { voteCount }) => sum + voteCount, 0);
-  const rows = options.map(({ text, isChosen, voteCount }) => {
+  const rows = options.map(({ text, isHighlighted, voteCount }) => {
     const row = createElement(
       'li',
-      { class: isChosen ? 'result chosen' : 'result' },
-      isChosen && [
-        renderIcon('check'),
-        createElement('i', { class: 'sr-only' }, getText('yourVote')),
+      { class: isHighlighted ? 'result highlighted' : 'result' },
+      isHighlighted && [
+        renderIcon(iconName),
+        createElement('span', { class: 'sr-only' }, getText(highlightKey)),
       ],
       createElement('span', { class: 'grow' }, text),
       createElement('span', {}, formatNumber(voteCount / count, { style: 'percent' })),
@@ -41,7 +57,7 @@ function renderResults({ options }) {
   });
   return [
     createElement('ul', { class: 'stack' }, rows),
-    createElement('p', { class: 'caption' }, getText('voteTotal', { count })),
+    createElement('p', { class: 'caption' }, getText(totalKey, { count })),
   ];
 }
 
@@ -82,10 +98,10 @@ export function createPollCard() {
     createElement(
       'div',
       {},
-      createElement('p', { class: 'label' }, getText(poll.hasVoted ? 'results' : 'vote')),
+      createElement('p', { class: 'label' }, getText(LABEL_KEYS[poll.step])),
       createElement('h2', { class: 'question' }, poll.question),
     ),
-    poll.hasVoted ? renderResults(poll) : renderOptions(poll),
+    poll.step === 'voting' ? renderOptions(poll) : renderResults(poll),
     errorView,
   ]);
 }

@@ -1,9 +1,8 @@
-import { bindView, createElement } from '../dom.js';
+import { mergeDeviceState } from '../api.js';
+import { bindView, createElement, renderNotice } from '../dom.js';
 import { bindText, getText } from '../i18n.js';
-import { mergeDeviceState } from '../polling.js';
 import { notifyListeners, subscribeToState } from '../store.js';
 import { createWriteAction } from '../writeAction.js';
-import { renderNotice } from './parts.js';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 const STATE_KEYS = {

@@ -1,9 +1,8 @@
 // Loaded on demand. It imports only modules of the first load, so a retry fetches one file.
-import { bindView, createElement } from '../dom.js';
+import { bindView, createElement, renderButton, renderEmptyState, renderIcon } from '../dom.js';
 import { bindText, formatAmount, getText } from '../i18n.js';
 import { getState, notifyListeners, subscribeToState } from '../store.js';
 import { createWriteAction } from '../writeAction.js';
-import { renderButton, renderEmptyState, renderIcon } from './parts.js';
 import { formatTipStatus } from './tips.js';
 
 /** The tip that the guest left for a new amount. */
