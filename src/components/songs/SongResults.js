@@ -4,6 +4,9 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { GroupedList } from '../GroupedList';
 
+/** By default, FlashList fills its first screenful two rows at a time, with a layout after each. */
+const LIST_OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
+
 /** The songs that match a `useSongSearch`, or the no-results state. */
 export function SongResults({ search, sortOrder, ...listProps }) {
   const { t } = useTranslation();
@@ -20,7 +23,14 @@ export function SongResults({ search, sortOrder, ...listProps }) {
   }, [resultsKey]);
 
   if (matchingSongs.length > 0) {
-    return <GroupedList ref={listRef} items={matchingSongs} {...listProps} />;
+    return (
+      <GroupedList
+        ref={listRef}
+        items={matchingSongs}
+        overrideProps={LIST_OVERRIDE_PROPS}
+        {...listProps}
+      />
+    );
   }
   if (query === '') {
     return (
