@@ -25,6 +25,11 @@ export function useForm({ initialValues, schema, errorMessages, onSubmit }) {
     setValues((current) => ({ ...current, [name]: value }));
   }
 
+  function clearErrors() {
+    setHasSubmitted(false);
+    setSubmitError(null);
+  }
+
   /** Returns the props that connect a `TextField` to the field `name`. */
   function getFieldProps(name) {
     const isInvalid = result.error?.issues.some((issue) => issue.path[0] === name);
@@ -35,5 +40,5 @@ export function useForm({ initialValues, schema, errorMessages, onSubmit }) {
     };
   }
 
-  return { values, setValue, getFieldProps, submitForm, isSubmitting, submitError };
+  return { values, setValue, clearErrors, getFieldProps, submitForm, isSubmitting, submitError };
 }

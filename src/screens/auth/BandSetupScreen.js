@@ -38,6 +38,11 @@ export function BandSetupScreen() {
   });
   const isCreating = form.values.mode === 'create';
 
+  function changeMode(mode) {
+    form.setValue('mode', mode);
+    form.clearErrors();
+  }
+
   return (
     <Screen>
       <AuthForm
@@ -55,7 +60,7 @@ export function BandSetupScreen() {
             { value: 'join', label: t('auth.bandSetup.joinMode') },
           ]}
           value={form.values.mode}
-          onChange={(mode) => form.setValue('mode', mode)}
+          onChange={changeMode}
         />
         {isCreating ? (
           <TextField

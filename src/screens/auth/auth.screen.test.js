@@ -1,12 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { seedUser } from '../../../dev/seed/seedDocuments';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { seedBand, seedUser } from '../../../dev/seed/seedDocuments';
 import { renderApp } from '../../../tests/support/renderApp';
+import { pressButton, pressRadio } from '../../../tests/support/screenDriver';
 
 async function submitSignIn({ email, password }) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen());
+  await pressButton('Sign in');
+}
+
+async function openBandSetup() {
+  const user = await seedUser();
+  await renderApp();
+  await submitSignIn(user);
+  await screen.findByLabelText('Band name');
 }
 
 test('an invalid email is reported beside its field', async () => {
@@ -22,18 +29,25 @@ test('a wrong password shows its cause on Sign in', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('The email or password is wrong.');
 });
 
-test('a user without a band goes to Band setup', async () => {
-  const user = await seedUser();
-  await renderApp();
-  await submitSignIn(user);
-  expect(await screen.findByLabelText('Band name')).toBeOnTheScreen();
+test('Band setup refuses a name of 61 characters', async () => {
+  await openBandSetup();
+  fireEvent.changeText(screen.getByLabelText('Band name'), 'a'.repeat(61));
+  await pressButton('Create band');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter 1 to 60 characters.');
 });
 
-test('Band setup refuses a name of 61 characters', async () => {
-  const user = await seedUser();
-  await renderApp();
-  await submitSignIn(user);
-  fireEvent.changeText(await screen.findByLabelText('Band name'), 'a'.repeat(61));
-  fireEvent.press(screen.getByRole('button', { name: 'Create band' }));
-  expect(await screen.findByRole('alert')).toHaveTextContent('Enter 1 to 60 characters.');
+test('after a refused band name, Join a band starts without an error', async () => {
+  await openBandSetup();
+  await pressButton('Create band');
+  await pressRadio('Join a band');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a lower-case invite code joins the band and opens its library', async () => {
+  const { inviteCode } = await seedBand();
+  await openBandSetup();
+  await pressRadio('Join a band');
+  fireEvent.changeText(screen.getByLabelText('Invite code'), inviteCode.toLowerCase());
+  await pressButton('Join band');
+  expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
 });
