@@ -5,6 +5,7 @@ import {
   getButton,
   getCenterPoint,
   getTextbox,
+  getVisibleText,
   signInToBand,
 } from '../support/appDriver';
 import { buildLine, buildSection, buildSong } from '../support/builders';
@@ -40,6 +41,10 @@ async function expectSavedSections(page, bandId, expectedSections) {
     .toMatchObject(expectedSections);
 }
 
+function getWordBox(page, word) {
+  return getVisibleText(page, word).boundingBox();
+}
+
 function buildNumberedLines(lineCount) {
   return Array.from({ length: lineCount }, (_, index) => buildLine(`line${index} la`, { 0: 'G' }));
 }
@@ -64,9 +69,9 @@ test('acceptance 3: tapping a word places a chord at its start', async ({ page }
   await getButton(page, 'D').tap();
 
   const chordBox = await getButton(page, 'D on “road”').locator('> div').boundingBox();
-  const wordBox = await getButton(page, 'road').getByText('road').boundingBox();
+  const wordBox = await getWordBox(page, 'road');
   expect(chordBox.x).toBeCloseTo(wordBox.x, 0);
-  expect(chordBox.y + chordBox.height).toBeCloseTo(wordBox.y, 0);
+  expect(wordBox.y - (chordBox.y + chordBox.height)).toBeCloseTo(3.5, 0);
   await expectSavedSections(page, bandId, [{ lines: [{ chords: [{ offset: 21, chord: 'D' }] }] }]);
 });
 
@@ -87,12 +92,12 @@ test('a touch drag moves a chord to a wrapped row', async ({ page }) => {
   const line = buildLine('Down along the river road we ride with headlights on water', { 0: 'G' });
   const bandId = await openEditorWithLines(page, [line]);
   const from = await getCenterPoint(getButton(page, 'G on “Down”'));
-  const oldBox = await getButton(page, 'Down').boundingBox();
-  const newBox = await getButton(page, 'water').boundingBox();
+  const oldBox = await getWordBox(page, 'Down');
+  const newBox = await getWordBox(page, 'water');
   expect(newBox.y).toBeGreaterThan(oldBox.y);
 
   await dragTouch(page, from, {
-    x: from.x + newBox.x - oldBox.x + 4,
+    x: from.x + newBox.x - oldBox.x,
     y: from.y + newBox.y - oldBox.y,
   });
   await expectSavedSections(page, bandId, [{ lines: [{ chords: [{ offset: 53, chord: 'G' }] }] }]);
@@ -109,11 +114,11 @@ test('a vertical swipe that starts on a chord scrolls and moves nothing', async 
 
 test('a word on the last line scrolls above the chord picker', async ({ page }) => {
   await openEditorWithLines(page, buildNumberedLines(9));
-  await getButton(page, 'line8').tap();
+  await getButton(page, 'G on “line8”').tap();
   await getButton(page, 'Type it').tap({ trial: true });
 
   await expect(async () => {
-    const wordBox = await page.getByText('line8', { exact: true }).boundingBox();
+    const wordBox = await getWordBox(page, 'line8');
     const pickerBox = await page.getByRole('dialog').boundingBox();
     expect(wordBox.y + wordBox.height).toBeLessThan(pickerBox.y);
   }).toPass();

@@ -1,8 +1,14 @@
-// The touch targets of a line, in points from the top left of its `rows` from `layoutLine`.
-import { getCaretPosition, getOffsetAtPoint, getWordAtOffset } from '../layout/hitTest';
+// The touch targets of a line, in points from its top left.
+import { getWordAtOffset } from '../layout/hitTest';
+import { layoutLine } from '../layout/layoutLine';
 import { measureText } from '../layout/measureText';
-import { getChordPosition } from './chordEdits';
 import { listWords } from './chordOnlyLine';
+import { addFrames, fitChordFrame } from './touchFrames';
+
+/** A chord-only line is laid out with this chord at its end, to make room for the add button. */
+const SPACER_CHORD = 'G';
+/** The points beside a chord's name in a chord-only line, which widen "F" to a touch target. */
+const CHORD_ONLY_PADDING = 14;
 
 /** Returns every segment of `rows` with the `y` and `rowHeight` of its row. */
 export function listSegments(rows) {
@@ -18,7 +24,7 @@ export function listSegments(rows) {
  * Returns `{ word, startOffset, x, y, width, rowHeight, parts }` for each word of a lyric line. A
  * chord inside a word splits it into `parts`, each `{ text, x, width }` with `x` within the word.
  */
-export function listWordTargets(line, rows, metrics) {
+function listWordTargets(line, rows, metrics) {
   const targets = [];
   for (const segment of listSegments(rows)) {
     const { y, rowHeight } = segment;
@@ -36,27 +42,42 @@ export function listWordTargets(line, rows, metrics) {
   return targets;
 }
 
-function getTokenDropTarget({ line, rows, metrics, chordIndex, x, y }) {
-  const tokenCount = line.chords.length + listWords(line.text).length;
-  const segments = listSegments(rows).slice(0, tokenCount);
-  const rowY = segments.findLast((segment) => segment.y <= y)?.y ?? 0;
-  const position = segments.findLastIndex(
-    (segment) => segment.y === rowY && segment.x <= Math.max(0, x),
-  );
-  const segment = segments[position];
-  const width = segment.chordWidth + measureText(segment.text, metrics.lyric);
-  const isAfterToken = position > getChordPosition(line, chordIndex);
-  const caretX = isAfterToken ? segment.x + width : segment.x;
-  return { position, rowY, caret: { x: caretX, y: rowY, height: segment.rowHeight } };
+function listChordTargets(rows) {
+  return listSegments(rows)
+    .filter(({ chord }) => chord !== null)
+    .map((segment) => ({ ...segment, width: segment.chordWidth }));
+}
+
+function layoutLyricTargets({ line, width, metrics }) {
+  const rows = layoutLine({ line, width, metrics });
+  const words = addFrames(listWordTargets(line, rows, metrics), metrics);
+  const chords = addFrames(listChordTargets(rows), metrics).map((chord) => ({
+    ...chord,
+    frame: fitChordFrame(chord, words, metrics),
+  }));
+  return { rows, words, chords, marks: [], addButton: null };
+}
+
+function layoutChordOnlyTargets({ line, width, metrics }) {
+  const rows = layoutLine({
+    line: { ...line, chords: [...line.chords, { offset: line.text.length, chord: SPACER_CHORD }] },
+    width,
+    metrics: {
+      ...metrics,
+      chordPadding: CHORD_ONLY_PADDING,
+      chordRowHeight: Math.max(metrics.chordRowHeight, metrics.touchTargetSize),
+    },
+  });
+  const chords = addFrames(listChordTargets(rows), metrics);
+  const marks = listSegments(rows).filter(({ chord }) => chord === null);
+  return { rows, words: [], chords: chords.slice(0, -1), marks, addButton: chords.at(-1) };
 }
 
 /**
- * Returns where the chord `chordIndex` lands if it is dropped at (`x`, `y`): the `position` for
- * `moveChord`, the `rowY` of that row, and the `caret` (`{ x, y, height }`) to draw.
+ * Returns `{ rows, words, chords, marks, addButton }` for `line` wrapped to `width`. Each word,
+ * chord and add button has a `frame` (see touchFrames.js). Only a chord-only line has `marks` and
+ * an `addButton`. `metrics` are chart metrics with a `touchTargetSize`.
  */
-export function getDropTarget(options) {
-  if (options.line.chordOnly) return getTokenDropTarget(options);
-  const offset = getOffsetAtPoint(options);
-  const caret = getCaretPosition({ ...options, offset });
-  return { position: offset, rowY: caret.y - options.metrics.chordRowHeight, caret };
+export function layoutLineTargets(options) {
+  return options.line.chordOnly ? layoutChordOnlyTargets(options) : layoutLyricTargets(options);
 }

@@ -50,17 +50,3 @@ export function replaceChart({ fields }, conversion, createId) {
     createId,
   );
 }
-
-/** Returns the start of `sections`, with at most `maxRowCount` headings and lines. */
-export function truncateSections(sections, maxRowCount) {
-  const keptSections = [];
-  let rowCount = 0;
-  for (const section of sections) {
-    rowCount += 1;
-    if (rowCount <= maxRowCount) {
-      keptSections.push({ ...section, lines: section.lines.slice(0, maxRowCount - rowCount) });
-    }
-    rowCount += section.lines.length;
-  }
-  return { sections: keptSections, isTruncated: rowCount > maxRowCount };
-}

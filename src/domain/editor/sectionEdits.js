@@ -12,6 +12,13 @@ export function isSectionEmpty(sections, sectionId) {
   return findSection(expandSectionReferences(sections), sectionId).lines.length === 0;
 }
 
+/** Returns whether the section has no lines of its own and repeats those of an earlier one. */
+export function isSectionReference(sections, sectionId) {
+  return (
+    findSection(sections, sectionId).lines.length === 0 && !isSectionEmpty(sections, sectionId)
+  );
+}
+
 /** Appends a section with `properties`. A first intro, solo or outro gets a chord-only line. */
 export function addSection(sections, properties) {
   const { id, type } = properties;

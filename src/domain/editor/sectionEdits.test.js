@@ -3,6 +3,7 @@ import {
   addSection,
   duplicateSection,
   insertChordLine,
+  isSectionReference,
   moveSection,
   removeLine,
   removeSection,
@@ -33,6 +34,15 @@ test.each([
   ['verse', -1, ['verse', 'solo']],
 ])('moveSection of %s by %i gives %j', (sectionId, direction, expectedIds) => {
   expect(listIds(moveSection(SECTIONS, sectionId, direction))).toEqual(expectedIds);
+});
+
+test.each([
+  ['Verse 1', [], true],
+  ['Verse 2', [], false],
+  ['Verse 1', [CHORD_LINE], false],
+])('isSectionReference of a later "%s" with the lines %j is %s', (label, lines, expected) => {
+  const sections = [...SECTIONS, buildSection({ id: 'new', label, lines })];
+  expect(isSectionReference(sections, 'new')).toBe(expected);
 });
 
 test('duplicateSection puts the copy after the original', () => {

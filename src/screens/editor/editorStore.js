@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { findLine, replaceLine } from '../../domain/editor/sectionEdits';
+import { findLine, findSection, replaceLine } from '../../domain/editor/sectionEdits';
 import { setField } from '../../domain/editor/songDraft';
 import { createHistory, recordEdit, redoEdit, undoEdit } from '../../domain/history/undoHistory';
 
@@ -54,4 +54,9 @@ export function hasUnsavedChanges({ history: { present }, savedDraft }) {
 /** Subscribes to `selectValue(draft)`. */
 export function useDraft(store, selectValue) {
   return useStore(store, (state) => selectValue(state.history.present));
+}
+
+/** Subscribes to `selectValue(section)` for the draft's section `sectionId`. */
+export function useSection(store, sectionId, selectValue) {
+  return useDraft(store, ({ sections }) => selectValue(findSection(sections, sectionId)));
 }

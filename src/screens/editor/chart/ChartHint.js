@@ -20,7 +20,7 @@ export function ChartHint({ hasSections }) {
     );
   }
   return (
-    <AppText variant="caption" color="textTertiary" isCentered>
+    <AppText variant="caption" color="textTertiary" isCentered style={styles.hint}>
       {hasSections ? t('editor.chartHint') : t('editor.emptyChart.message')}
     </AppText>
   );
@@ -28,4 +28,5 @@ export function ChartHint({ hasSections }) {
 
 const styles = StyleSheet.create({
   emptyPane: { height: 520 },
+  hint: { alignSelf: 'center', maxWidth: 240 },
 });

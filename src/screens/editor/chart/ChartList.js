@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { FIXED_SCROLL_OFFSET } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
-import { expandSectionReferences } from '../../../domain/chart/expandSections';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useDraft } from '../editorStore';
 import { useChordPicker } from '../picker/useChordPicker';
@@ -14,52 +14,57 @@ import { SectionFooter } from './SectionFooter';
 import { SectionHeading } from './SectionHeading';
 import { useSectionReveal } from './useSectionReveal';
 
-/**
- * Each line is an item of its own, so that a long section is virtualized too. An item's `props`
- * are equal until that part of the section changes.
- */
-function listItems(sections) {
-  const expandedSections = expandSectionReferences(sections);
-  return sections.flatMap(({ id: sectionId, lines, ...properties }, sectionIndex) => [
-    { key: `${sectionId}/heading`, kind: 'heading', props: { sectionId, ...properties } },
-    ...lines.map((line, lineIndex) => ({
+/** Each line is an item of its own, so that a long section is virtualized too. */
+function listSectionItems(sectionId, lineCount) {
+  return [
+    { key: `${sectionId}/heading`, kind: 'heading', sectionId },
+    ...Array.from({ length: lineCount }, (_, lineIndex) => ({
       key: `${sectionId}/${lineIndex}`,
       kind: 'line',
-      props: { sectionId, lineIndex, line },
+      sectionId,
+      lineIndex,
     })),
-    {
-      key: `${sectionId}/footer`,
-      kind: 'footer',
-      props: {
-        sectionId,
-        hasLyrics: lines.some((line) => !line.chordOnly),
-        isReference: expandedSections[sectionIndex].lines !== lines,
-      },
-    },
-  ]);
+    { key: `${sectionId}/footer`, kind: 'footer', sectionId },
+  ];
+}
+
+/** Each row reads its own content from `store`, so an edit within a line renders only that row. */
+function useItems(store) {
+  const sectionIds = useDraft(
+    store,
+    useShallow(({ sections }) => sections.map(({ id }) => id)),
+  );
+  const lineCounts = useDraft(
+    store,
+    useShallow(({ sections }) => sections.map(({ lines }) => lines.length)),
+  );
+  return useMemo(
+    () => sectionIds.flatMap((sectionId, index) => listSectionItems(sectionId, lineCounts[index])),
+    [sectionIds, lineCounts],
+  );
 }
 
 /** The editable chart, between the elements `header` and `footer`. */
 export function ChartList({ store, listRef, header, footer }) {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [size, handleLayout] = useLayoutSize();
-  const sections = useDraft(store, (draft) => draft.sections);
-  const items = useMemo(() => listItems(sections), [sections]);
+  const items = useItems(store);
   const metrics = useMemo(() => createEditorMetrics(fontScale), [fontScale]);
   const { openPicker, coveredHeight } = useChordPicker(store, listRef);
   useSectionReveal(store, listRef);
   const cardWidth = (size?.width ?? windowWidth) - 2 * SPACING.lg;
 
-  function renderItem({ item: { kind, props } }) {
-    if (kind === 'heading') return <SectionHeading store={store} {...props} />;
-    if (kind === 'footer') return <SectionFooter store={store} {...props} />;
+  function renderItem({ item: { kind, sectionId, lineIndex } }) {
+    if (kind === 'heading') return <SectionHeading store={store} sectionId={sectionId} />;
+    if (kind === 'footer') return <SectionFooter store={store} sectionId={sectionId} />;
     return (
       <LineRow
         store={store}
+        sectionId={sectionId}
+        lineIndex={lineIndex}
         cardWidth={cardWidth}
         metrics={metrics}
         onSelect={openPicker}
-        {...props}
       />
     );
   }

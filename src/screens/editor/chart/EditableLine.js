@@ -1,31 +1,13 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { moveChord } from '../../../domain/editor/chordEdits';
-import { getDropTarget, listSegments, listWordTargets } from '../../../domain/editor/lineTargets';
-import { layoutLine } from '../../../domain/layout/layoutLine';
+import { getDropTarget } from '../../../domain/editor/dropTarget';
+import { layoutLineTargets } from '../../../domain/editor/lineTargets';
 import { getColumnHeight } from '../../../domain/layout/rows';
 import { DraggableChord } from './DraggableChord';
 import { DragPreview } from './DragPreview';
 import { AddChordButton, Mark, WordButton } from './LineParts';
-
-/** A chord-only line is laid out with this chord at its end, to make room for the add button. */
-const SPACER_CHORD = 'MM';
-
-function layoutEditableLine({ line, width, metrics }) {
-  if (!line.chordOnly) {
-    const rows = layoutLine({ line, width, metrics });
-    return { rows, segments: listSegments(rows), words: listWordTargets(line, rows, metrics) };
-  }
-  const rows = layoutLine({
-    line: { ...line, chords: [...line.chords, { offset: line.text.length, chord: SPACER_CHORD }] },
-    width,
-    metrics: { ...metrics, chordRowHeight: Math.max(metrics.chordRowHeight, TOUCH_TARGET_SIZE) },
-  });
-  const segments = listSegments(rows);
-  return { rows, segments: segments.slice(0, -1), words: [], spacer: segments.at(-1) };
-}
 
 /**
  * Draws a line's words and chords as buttons. `onSelect` gets `{ offset, chordIndex, bottomY }`,
@@ -40,8 +22,8 @@ export function EditableLine({ store, address, line, width, metrics, onSelect })
       ? current
       : null,
   );
-  const { rows, segments, words, spacer } = useMemo(
-    () => layoutEditableLine({ line, width, metrics }),
+  const { rows, words, chords, marks, addButton } = useMemo(
+    () => layoutLineTargets({ line, width, metrics }),
     [line, width, metrics],
   );
 
@@ -54,9 +36,9 @@ export function EditableLine({ store, address, line, width, metrics, onSelect })
     selectTarget(target, chordIndex === -1 ? null : chordIndex);
   }
 
-  function locateDrop({ x, y, rowHeight, chordIndex }, translation) {
-    const point = { x: x + translation.x, y: y + rowHeight / 2 + translation.y };
-    return { line, chordIndex, ...getDropTarget({ line, rows, metrics, chordIndex, ...point }) };
+  function locateDrop(segment, translation) {
+    const target = getDropTarget({ line, rows, metrics, segment, translation });
+    return { ...target, line, chordIndex: segment.chordIndex };
   }
 
   function previewDrop(segment, translation) {
@@ -80,29 +62,28 @@ export function EditableLine({ store, address, line, width, metrics, onSelect })
           onPress={() => selectWord(target)}
         />
       ))}
-      {segments.map((segment, index) =>
-        segment.chord === null ? (
-          line.chordOnly && <Mark key={index} segment={segment} metrics={metrics} />
-        ) : (
-          <DraggableChord
-            key={index}
-            line={line}
-            segment={segment}
-            metrics={metrics}
-            isSelected={selection?.chordIndex === segment.chordIndex}
-            isDragged={drag?.chordIndex === segment.chordIndex}
-            onPress={() => selectTarget(segment, segment.chordIndex)}
-            onDrag={(translation) => previewDrop(segment, translation)}
-            onDrop={(translation) => dropChord(segment, translation)}
-            onDragEnd={() => setDrag(null)}
-          />
-        ),
-      )}
-      {spacer && (
+      {marks.map((segment, index) => (
+        <Mark key={index} segment={segment} metrics={metrics} />
+      ))}
+      {chords.map((segment, index) => (
+        <DraggableChord
+          key={index}
+          line={line}
+          segment={segment}
+          metrics={metrics}
+          isSelected={selection?.chordIndex === segment.chordIndex}
+          isDragged={drag?.chordIndex === segment.chordIndex}
+          onPress={() => selectTarget(segment, segment.chordIndex)}
+          onDrag={(translation) => previewDrop(segment, translation)}
+          onDrop={(translation) => dropChord(segment, translation)}
+          onDragEnd={() => setDrag(null)}
+        />
+      ))}
+      {addButton && (
         <AddChordButton
-          segment={spacer}
+          target={addButton}
           isSelected={selection?.chordIndex === null}
-          onPress={() => selectTarget(spacer, null)}
+          onPress={() => selectTarget(addButton, null)}
         />
       )}
       {drag && <DragPreview line={line} drag={drag} lineWidth={width} />}

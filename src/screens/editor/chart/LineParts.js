@@ -3,40 +3,41 @@ import { View } from 'react-native';
 import { ChartText, getFontStyle } from '../../../components/chart/ChartText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { RADIUS } from '../../../constants/theme';
 import { WIDTH_TOLERANCE } from '../../../domain/layout/chartMetrics';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 
-/** About half a space, so that the targets of adjacent words meet. */
-const WORD_PADDING = 2.5;
+/** The points that the highlight extends around a word: about half a space. */
+const WORD_PADDING = 2;
 
-/** A word of `listWordTargets`. Its target includes the chord row above it. */
+/** `target` is one of the `words` of `layoutLineTargets`. */
 export function WordButton({ target, metrics, selectedOffset, onPress }) {
   const styles = useStyles();
-  const { word, startOffset, x, y, width, rowHeight, parts } = target;
+  const { word, startOffset, x, width, parts, frame } = target;
   const isSelected = selectedOffset >= startOffset && selectedOffset < startOffset + word.length;
-  const frame = { left: x - WORD_PADDING, top: y, width: width + 2 * WORD_PADDING };
+  const boxStyle = {
+    left: x - frame.left - WORD_PADDING,
+    width: width + 2 * WORD_PADDING,
+    height: metrics.lyricRowHeight - 2 * WORD_PADDING,
+  };
 
   return (
-    <Touchable
-      aria-label={word}
-      style={[styles.positioned, frame, { height: rowHeight }]}
-      onPress={onPress}
-    >
-      {isSelected && <View style={[styles.highlight, { top: metrics.chordRowHeight + 3 }]} />}
-      {parts.map((part, index) => (
-        <ChartText
-          key={index}
-          style={[
-            styles.word,
-            isSelected && styles.selectedWord,
-            getFontStyle({ ...metrics.lyric, lineHeight: metrics.lyricRowHeight }),
-            { left: part.x + WORD_PADDING, width: part.width * WIDTH_TOLERANCE + WORD_PADDING },
-          ]}
-        >
-          {part.text}
-        </ChartText>
-      ))}
+    <Touchable aria-label={word} style={[styles.frame, frame]} onPress={onPress}>
+      <View style={[styles.wordBox, boxStyle, isSelected && styles.selected]}>
+        {parts.map((part, index) => (
+          <ChartText
+            key={index}
+            style={[
+              styles.word,
+              isSelected && styles.selectedWord,
+              getFontStyle({ ...metrics.lyric, lineHeight: boxStyle.height }),
+              { left: part.x + WORD_PADDING, width: part.width * WIDTH_TOLERANCE + WORD_PADDING },
+            ]}
+          >
+            {part.text}
+          </ChartText>
+        ))}
+      </View>
     </Touchable>
   );
 }
@@ -52,16 +53,19 @@ export function Mark({ segment, metrics }) {
   );
 }
 
-export function AddChordButton({ segment, isSelected, onPress }) {
+/** `target` is the `addButton` of `layoutLineTargets`. */
+export function AddChordButton({ target: { x, width, frame }, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
       aria-label={t('editor.line.addChord')}
-      style={[styles.addTarget, { left: segment.x, top: segment.y, height: segment.rowHeight }]}
+      style={[styles.frame, frame]}
       onPress={onPress}
     >
-      <View style={[styles.addChip, isSelected && styles.selectedChip]}>
+      <View
+        style={[styles.addChip, { left: x - frame.left, width }, isSelected && styles.selected]}
+      >
         <Icon name="add" size={18} color={isSelected ? 'onPrimary' : 'textSecondary'} />
       </View>
     </Touchable>
@@ -69,26 +73,18 @@ export function AddChordButton({ segment, isSelected, onPress }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  positioned: { position: 'absolute' },
-  highlight: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 2,
-    borderRadius: 5,
-    backgroundColor: colors.primary,
-  },
-  word: { position: 'absolute', bottom: 0, color: colors.textPrimary },
+  frame: { position: 'absolute', justifyContent: 'center' },
+  // A long word can overflow into the frame of a short one, which must get the touches there.
+  wordBox: { position: 'absolute', bottom: WORD_PADDING, borderRadius: 5, pointerEvents: 'none' },
+  word: { position: 'absolute', color: colors.textPrimary },
   selectedWord: { color: colors.onPrimary },
   mark: { position: 'absolute', color: colors.textSecondary },
-  addTarget: { position: 'absolute', width: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   addChip: {
-    width: 36,
     height: 25,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.badge,
     backgroundColor: colors.surfaceElevated,
   },
-  selectedChip: { backgroundColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
 }));

@@ -4,6 +4,8 @@ import { AppText } from '../../../components/AppText';
 import { getFontStyle } from '../../../components/chart/ChartText';
 import { GroupedRow } from '../../../components/RowGroup';
 import { isTablatureLine } from '../../../domain/chart/tablature';
+import { findLine } from '../../../domain/editor/sectionEdits';
+import { useDraft } from '../editorStore';
 import { EditableLine } from './EditableLine';
 import { CARD_PADDING } from './editorMetrics';
 import { LineMenuButton } from './LineMenuButton';
@@ -11,17 +13,17 @@ import { LineMenuButton } from './LineMenuButton';
 /** The menu button is wider, and its empty left side lies under the end of the line. */
 const MENU_GUTTER_WIDTH = 32;
 
-/** One line's part of a section card. Its props are stable, so only an edited line renders. */
+/** One line's part of a section card. */
 export const LineRow = memo(function LineRow({
   store,
   sectionId,
   lineIndex,
-  line,
   cardWidth,
   metrics,
   onSelect,
 }) {
   const address = { sectionId, lineIndex };
+  const line = useDraft(store, ({ sections }) => findLine(sections, address));
   const isTablature = isTablatureLine(line);
   const selectTarget = (target) => onSelect({ ...address, ...target });
 

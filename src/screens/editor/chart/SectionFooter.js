@@ -5,18 +5,19 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { GroupedRow } from '../../../components/RowGroup';
 import { SPACING } from '../../../constants/theme';
+import { isSectionReference } from '../../../domain/editor/sectionEdits';
+import { useDraft, useSection } from '../editorStore';
 import { CARD_PADDING } from './editorMetrics';
 import { useSectionActions } from './useSectionActions';
 
 /** The bottom of a section card. */
-export const SectionFooter = memo(function SectionFooter({
-  store,
-  sectionId,
-  hasLyrics,
-  isReference,
-}) {
+export const SectionFooter = memo(function SectionFooter({ store, sectionId }) {
   const { t } = useTranslation();
   const { editLyrics, addChordLine } = useSectionActions(store);
+  const hasLyrics = useSection(store, sectionId, ({ lines }) =>
+    lines.some((line) => !line.chordOnly),
+  );
+  const isReference = useDraft(store, ({ sections }) => isSectionReference(sections, sectionId));
   return (
     <GroupedRow isLast>
       {isReference && (

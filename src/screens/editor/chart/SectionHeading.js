@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { getSectionColorName } from '../../../components/chart/sectionColors';
 import { Icon } from '../../../components/Icon';
@@ -9,13 +10,19 @@ import { GroupedRow } from '../../../components/RowGroup';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { getSectionHeading } from '../../../domain/layout/sectionText';
+import { useSection } from '../editorStore';
 import { CARD_PADDING } from './editorMetrics';
 import { useSectionActions } from './useSectionActions';
 
 /** The top of a section card. */
-export const SectionHeading = memo(function SectionHeading({ store, sectionId, ...properties }) {
+export const SectionHeading = memo(function SectionHeading({ store, sectionId }) {
   const { t } = useTranslation();
   const { editProperties, openSectionMenu } = useSectionActions(store);
+  const properties = useSection(
+    store,
+    sectionId,
+    useShallow(({ lines, ...rest }) => rest),
+  );
   const heading = getSectionHeading(properties, t) || t('editor.section.unnamed');
   const color = getSectionColorName(properties.type);
 

@@ -14,7 +14,7 @@ export function useSectionReveal(store, listRef) {
 
   useEffect(() => {
     const list = listRef.current;
-    const index = list.props.data.findIndex(({ props }) => props.sectionId === sectionId);
+    const index = list.props.data.findIndex((item) => item.sectionId === sectionId);
     if (index === 0) list.scrollToTop();
     if (index > 0) scrollItemToTop(list, index);
   }, [listRef, sectionId]);

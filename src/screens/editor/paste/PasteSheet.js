@@ -13,6 +13,7 @@ import { appendChart, replaceChart } from '../../../domain/editor/pasteChart';
 import { useErrorFormatter } from '../../../hooks/useErrorFormatter';
 import { TextArea } from '../TextArea';
 import { PastePreview } from './PastePreview';
+import { PasteSummary } from './PasteSummary';
 
 const TABS = ['preview', 'text'];
 
@@ -89,10 +90,15 @@ export function PasteSheet({ clipboardText, draft, closeSheet }) {
       )}
       {tab === 'preview' && conversion && (
         <PastePreview
-          conversion={conversion}
-          fields={draft.fields}
-          isCapoApplied={isCapoApplied}
-          onCapoToggle={setIsCapoApplied}
+          sections={conversion.sections}
+          header={
+            <PasteSummary
+              conversion={conversion}
+              fields={draft.fields}
+              isCapoApplied={isCapoApplied}
+              onCapoToggle={setIsCapoApplied}
+            />
+          }
         />
       )}
     </Sheet>

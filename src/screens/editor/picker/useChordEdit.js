@@ -20,17 +20,18 @@ export function useChordEdit(store, initialSelection) {
   const [line, setLine] = useState(() => findLine(getDraft().sections, initialSelection));
   const { offset, chordIndex } = selection;
 
-  function commitLine(newLine) {
+  /** The selection changes together with the line, so that the line renders once. */
+  function commitLine(newLine, newSelection = null) {
     haptics.playLightImpact();
     editLine(selection, () => newLine);
+    store.setState({ selection: newSelection });
   }
 
   function stepSelection(direction) {
     const result = stepChord(line, chordIndex, direction);
     const newOffset = result.line.chords[result.chordIndex].offset;
     const newSelection = { ...selection, offset: newOffset, chordIndex: result.chordIndex };
-    commitLine(result.line);
-    store.setState({ selection: newSelection });
+    commitLine(result.line, newSelection);
     setSelection(newSelection);
     setLine(result.line);
   }

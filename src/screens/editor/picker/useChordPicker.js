@@ -12,7 +12,7 @@ const TEXT_HEIGHT = 90;
 /** Scrolls `list` until `bottomY` in the selected line, by default its end, is above the picker. */
 function scrollAbovePicker(list, { sectionId, lineIndex, bottomY }, coveredHeight) {
   const index = list.props.data.findIndex(
-    ({ props }) => props.sectionId === sectionId && props.lineIndex === lineIndex,
+    (item) => item.sectionId === sectionId && item.lineIndex === lineIndex,
   );
   const { y, height } = list.getLayout(index);
   const targetY = list.getFirstItemOffset() + y + (bottomY ?? height);
