@@ -25,8 +25,9 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, onDiscard) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await onDiscard?.();
+    // The screen closes first, so that a failure of `onDiscard` cannot keep the user on it.
     navigation.dispatch(navigationAction);
+    await onDiscard?.();
   });
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {

@@ -1,5 +1,6 @@
 import { seedUser } from '../../dev/seed/seedDocuments';
 import { getButton, getTextbox, getVisibleText, openApp, submitSignIn } from '../support/appDriver';
+import { startFaultProxy } from '../support/faultProxy';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('auth', async ({ page, t, profile, captureScreen }) => {
@@ -31,4 +32,18 @@ defineScreenshots('auth', async ({ page, t, profile, captureScreen }) => {
   await getTextbox(page, t('auth.bandSetup.code')).fill('AB10');
   await getButton(page, t('auth.bandSetup.join')).tap();
   await captureScreen('join-band-invalid');
+});
+
+defineScreenshots('auth-membership', async ({ page, t, captureScreen }) => {
+  const proxy = await startFaultProxy();
+  page.on('close', proxy.stopProxy);
+  proxy.dropTraffic();
+  await openApp(page, { ports: { firestore: proxy.ports.firestore } });
+  await submitSignIn(page, await seedUser());
+  await getVisibleText(page, t('auth.membershipCheck.title')).waitFor();
+  await captureScreen('checking');
+
+  proxy.resetConnections();
+  await getVisibleText(page, t('auth.membershipCheck.offlineMessage')).waitFor();
+  await captureScreen('offline');
 });

@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { adminFirestore } from '../../dev/seed/adminClients';
 import { buildDemoLibrary } from '../../dev/seed/demoLibrary';
 import { seedBand } from '../../dev/seed/seedDocuments';
 import {
@@ -5,9 +7,12 @@ import {
   getButton,
   getCenterPoint,
   getTextbox,
+  getVisibleText,
   signInToBand,
 } from '../support/appDriver';
+import { buildSong } from '../support/builders';
 import { openSongEditor, writeClipboard } from '../support/editorDriver';
+import { startFaultProxy } from '../support/faultProxy';
 import { defineScreenshots } from '../support/screenshots';
 
 const PASTED_CHART = `Title: Paper Boats
@@ -84,4 +89,50 @@ defineScreenshots('editor-new', async ({ page, t, profile, captureScreen }) => {
   await captureScreen('paste-text');
   await getButton(page, t('editor.paste.use')).tap();
   await captureScreen('pasted');
+});
+
+defineScreenshots('editor-deleted', async ({ page, t, profile, captureScreen }) => {
+  const song = buildSong();
+  const { bandId, members } = await seedBand({ members: [{ profile }], songs: [song] });
+  await signInToBand(page, members[0]);
+  await openSongEditor(page, song.title, t);
+  await getButton(page, t('editor.section.addChordLine')).tap();
+  await captureScreen('empty-chord-line');
+
+  await page.reload();
+  await openSongEditor(page, song.title, t);
+  await adminFirestore.doc(`bands/${bandId}/songs/${song.id}`).update({
+    deletedAt: FieldValue.serverTimestamp(),
+    version: 2,
+    updatedBy: 'bandmate',
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  await getVisibleText(page, t('editor.remoteChanges.deleted')).waitFor();
+  await captureScreen('by-bandmate');
+
+  await getButton(page, t('editor.draft.discard')).tap();
+  await getButton(page, t('common.unsavedChanges.discard')).tap();
+  await getVisibleText(page, t('common.notFound.song.title')).waitFor();
+  await captureScreen('not-found');
+});
+
+defineScreenshots('editor-damaged', async ({ page, t, profile, captureScreen }) => {
+  const proxy = await startFaultProxy();
+  page.on('close', proxy.stopProxy);
+  const song = { ...buildSong(), sections: '[{' };
+  const { members } = await seedBand({ members: [{ profile }], songs: [song] });
+  await signInToBand(page, members[0], { ports: proxy.ports });
+  await openSongEditor(page, song.title, t);
+  await captureScreen('notice');
+
+  await writeClipboard(page, PASTED_CHART);
+  await getButton(page, t('editor.paste.action')).tap();
+  await getButton(page, t('editor.paste.use')).tap();
+  proxy.resetConnections();
+  await getVisibleText(page, t('editor.offline')).waitFor();
+  await captureScreen('offline');
+
+  await getButton(page, t('common.save')).tap();
+  await getVisibleText(page, t('editor.damaged.title')).waitFor();
+  await captureScreen('confirmation');
 });

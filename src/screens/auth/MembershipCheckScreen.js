@@ -22,7 +22,7 @@ export function MembershipCheckScreen() {
     <Screen>
       <EmptyState
         icon={isOnline ? 'people-outline' : 'cloud-offline-outline'}
-        title={t('auth.membershipCheck.title')}
+        title={isOnline ? t('auth.membershipCheck.title') : t('auth.membershipCheck.offlineTitle')}
         message={isOnline ? null : t('auth.membershipCheck.offlineMessage')}
       >
         {isOnline ? (

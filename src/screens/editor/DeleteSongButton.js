@@ -10,6 +10,8 @@ export function DeleteSongButton({ songId, closeEditor }) {
   const { library } = useStores();
   const { requestConfirmation, showToast } = useOverlays();
   const isInLibrary = useLibraryStore((state) => state.songsById[songId]?.deletedAt === null);
+  // Setlists download after songs, and a deletion must count and change all of them.
+  const hasSynced = useLibraryStore((state) => state.hasSynced);
 
   const [restoreSong] = useAsyncAction(async (setlists) => {
     const { restoreDocument, saveDocuments } = library.getState();
@@ -54,7 +56,7 @@ export function DeleteSongButton({ songId, closeEditor }) {
       variant="destructive"
       icon="trash-outline"
       label={t('editor.delete.action')}
-      disabled={!isInLibrary}
+      disabled={!isInLibrary || !hasSynced}
       onPress={() => deleteSong()}
     />
   );

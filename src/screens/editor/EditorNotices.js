@@ -4,6 +4,7 @@ import { useConnectionStore, useLibraryStore } from '../../contexts/StoresContex
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useDraft } from './editorStore';
 
 /** Returns "deleted" or "changed" if a bandmate has done that to `song` since `baseVersion`. */
 function getRemoteChange(song, baseVersion, userId) {
@@ -16,6 +17,7 @@ export function EditorNotices({ session, onDiscardDraft }) {
   const { requestConfirmation } = useOverlays();
   const { userId } = useMembership();
   const isOnline = useConnectionStore((state) => state.isOnline);
+  const hasSections = useDraft(session.store, (draft) => draft.sections.length > 0);
   const remoteChange = useLibraryStore((state) =>
     getRemoteChange(state.songsById[session.songId], session.baseVersion, userId),
   );
@@ -40,7 +42,7 @@ export function EditorNotices({ session, onDiscardDraft }) {
           onAction={() => discardDraft()}
         />
       )}
-      {session.damagedSections !== null && (
+      {session.damagedSections !== null && !hasSections && (
         <Banner tone="error" icon="alert-circle" message={t('editor.damaged.notice')} />
       )}
       {remoteChange && (

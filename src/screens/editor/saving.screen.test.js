@@ -3,11 +3,20 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { buildSetlist, buildSong } from '../../../tests/support/builders';
 import { openNewSong, openSeededSong, openSongEditor } from '../../../tests/support/editorScreen';
-import { pressLabel } from '../../../tests/support/screenDriver';
+import { pressButton, pressLabel } from '../../../tests/support/screenDriver';
 
 async function removeFirstChord() {
   await pressLabel('G on “Down”');
   await pressLabel('Remove chord');
+}
+
+function updateAsBandmate(path, fields) {
+  return adminFirestore.doc(path).update({
+    ...fields,
+    version: FieldValue.increment(1),
+    updatedBy: 'bandmate',
+    updatedAt: FieldValue.serverTimestamp(),
+  });
 }
 
 function expectStoredFields(path, expectedFields) {
@@ -39,6 +48,15 @@ test('leaving with unsaved changes asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('discarding closes the Editor even if its draft cannot be removed', async () => {
+  const { storage } = await openSeededSong();
+  await removeFirstChord();
+  jest.spyOn(storage, 'multiRemove').mockRejectedValue(new Error('disk I/O error'));
+  await pressLabel('Back');
+  await pressLabel('Discard changes');
+  expect(await screen.findByLabelText('Edit')).toBeOnTheScreen();
+});
+
 test('a draft is restored after a restart and can be discarded', async () => {
   const { user, storage } = await openSeededSong();
   await removeFirstChord();
@@ -54,9 +72,7 @@ test('a restored draft conflicts with an edit that a bandmate made meanwhile', a
   const { user, storage, songPath } = await openSeededSong();
   await removeFirstChord();
   cleanup();
-  await adminFirestore
-    .doc(songPath)
-    .update({ bpm: 120, version: 2, updatedBy: 'other', updatedAt: FieldValue.serverTimestamp() });
+  await updateAsBandmate(songPath, { bpm: 120 });
   await openSongEditor({ user, storage });
   await screen.findByText(/^A bandmate has changed this song/);
   await pressLabel('Save');
@@ -97,18 +113,30 @@ describe('deleting a song that is in two setlists', () => {
 
   test('says how many they are', async () => {
     await openSeededSong({ song, setlists });
-    await pressLabel('Delete song');
+    await pressButton('Delete song');
     expect(await screen.findByText(/^It is in 2 setlists/)).toBeOnTheScreen();
+  });
+
+  test('removes it from them', async () => {
+    const { bandId } = await openSeededSong({ song, setlists });
+    await pressButton('Delete song');
+    await pressLabel('Delete');
+    await expectStoredFields(`bands/${bandId}/setlists/${setlists[1].id}`, {
+      items: [{ kind: 'set' }],
+    });
   });
 
   test('can be undone, in the setlists too', async () => {
     const { bandId, songPath } = await openSeededSong({ song, setlists });
-    const setlistPath = `bands/${bandId}/setlists/${setlists[0].id}`;
-    await pressLabel('Delete song');
+    await pressButton('Delete song');
     await pressLabel('Delete');
-    await expectStoredFields(setlistPath, { items: [{ kind: 'set' }] });
-    await pressLabel('Undo');
-    await expectStoredFields(setlistPath, { items: [{ kind: 'set' }, { songId: song.id }] });
-    await expectStoredFields(songPath, { deletedAt: null });
+    await pressButton('Undo');
+    // A mutation id tells the restored document from the seeded one.
+    const recentMutationIds = expect.arrayContaining([expect.any(String)]);
+    await expectStoredFields(songPath, { deletedAt: null, recentMutationIds });
+    await expectStoredFields(`bands/${bandId}/setlists/${setlists[0].id}`, {
+      items: [{ kind: 'set' }, { songId: song.id }],
+      recentMutationIds,
+    });
   });
 });

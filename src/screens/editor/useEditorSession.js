@@ -8,7 +8,6 @@ import { createEditorStore } from './editorStore';
 function createEditorSession({ song, storedDraft, draftKey, createId }) {
   const savedDraft = song ? createDraft(song) : EMPTY_DRAFT;
   return {
-    id: createId(),
     songId: song?.id ?? createId(),
     isNew: !song,
     isRestored: storedDraft !== null,
@@ -22,38 +21,38 @@ function createEditorSession({ song, storedDraft, draftKey, createId }) {
 
 /**
  * Opens the song `songId`, or a new song, with its stored draft if there is one. `session` is null
- * while loading and if `isMissing`. `discardDraft` starts a new session from the saved song.
+ * while loading and while `isMissing`; an open session outlives the deletion of its song.
+ * `discardDraft` starts a new session from the saved song.
  */
 export function useEditorSession(songId) {
   const { drafts, library } = useStores();
   const { createId } = useServices();
   const isLoaded = useLibraryStore((state) => state.isLoaded);
-  const [result, setResult] = useState({ session: null, isMissing: false });
-  const [discardCount, setDiscardCount] = useState(0);
+  const isEditable = useLibraryStore(
+    (state) => !songId || state.songsById[songId]?.deletedAt === null,
+  );
+  const [session, setSession] = useState(null);
+  const needsSession = isLoaded && session === null;
   const draftKey = `songs/${songId ?? 'new'}`;
 
   useEffect(() => {
-    if (!isLoaded) return undefined;
+    if (!needsSession || !isEditable) return undefined;
     let isCurrent = true;
     drafts.readDraft(draftKey).then((storedValue) => {
       if (!isCurrent) return;
       const song = library.getState().songsById[songId];
-      const isMissing = Boolean(songId) && song?.deletedAt !== null;
       const storedDraft = parseStoredDraft(storedValue);
-      const session = isMissing
-        ? null
-        : createEditorSession({ song, storedDraft, draftKey, createId });
-      setResult({ session, isMissing });
+      setSession(createEditorSession({ song, storedDraft, draftKey, createId }));
     });
     return () => {
       isCurrent = false;
     };
-  }, [createId, discardCount, draftKey, drafts, isLoaded, library, songId]);
+  }, [createId, draftKey, drafts, isEditable, library, needsSession, songId]);
 
   async function discardDraft() {
     await drafts.removeDraft(draftKey);
-    setDiscardCount((count) => count + 1);
+    setSession(null);
   }
 
-  return { ...result, discardDraft };
+  return { session, isMissing: needsSession && !isEditable, discardDraft };
 }

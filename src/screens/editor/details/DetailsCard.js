@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
+import { preserveSpaces } from '../../../components/chart/ChartText';
 import { Icon } from '../../../components/Icon';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { ListRow } from '../../../components/ListRow';
@@ -22,7 +23,7 @@ export function DetailsCard({ store }) {
     artist,
     timeSig ?? DEFAULT_TIME_SIG,
     duration,
-    capo && t('chart.capo', { capo }),
+    capo && preserveSpaces(t('chart.capo', { capo })),
   ]);
 
   return (
