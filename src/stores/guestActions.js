@@ -4,7 +4,7 @@ import { DEFAULT_TIMING } from '../lib/sync/timing';
 import { waitForState } from './waitForState';
 
 /** The leader's writes run one at a time, so Next song waits for at most this many requests. */
-const REQUESTS_PER_WRITE = 50;
+const REQUESTS_PER_WRITE = 250;
 
 /**
  * Returns the band's actions on guest data. Requests and polls are written together with the

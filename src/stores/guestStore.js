@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createGuestApi } from '../lib/firebase/guests';
 import { startVoteCounter } from './guestVoteCounter';
 
-/** A burst of requests or tips renders at most once in this interval. */
+/** A change renders at once, and the rest of its burst once in each such interval. */
 const PUBLISH_INTERVAL_MS = 100;
 const COLLECTION_NAMES = ['requests', 'polls', 'tips'];
 
@@ -19,34 +19,37 @@ const EMPTY_GUEST_DATA = {
 
 /** The requests, polls and tips of the session `scope` (`{ bandId, sessionId }`). */
 export function createGuestStore(firebase, scope) {
-  const handleError = () => scheduleUpdate({ hasReadError: true });
+  const handleError = () => updateData({ hasReadError: true });
   const api = createGuestApi(firebase, scope, handleError);
   let guestData = EMPTY_GUEST_DATA;
-  let publishTimer = null;
+  let throttleTimer = null;
   let referenceCount = 0;
   let subscriptions = [];
 
   function publishData() {
-    clearTimeout(publishTimer);
-    publishTimer = null;
-    store.setState(guestData);
+    const publishedData = guestData;
+    throttleTimer = setTimeout(() => {
+      throttleTimer = null;
+      if (guestData !== publishedData) publishData();
+    }, PUBLISH_INTERVAL_MS);
+    store.setState(publishedData);
   }
 
-  function scheduleUpdate(changes) {
+  function updateData(changes) {
     guestData = { ...guestData, ...changes };
-    publishTimer ??= setTimeout(publishData, PUBLISH_INTERVAL_MS);
+    if (throttleTimer === null) publishData();
   }
 
   function subscribeToCollection(collectionName) {
     return api.subscribeToCollection(collectionName, (documents) =>
-      scheduleUpdate({ [collectionName]: documents, hasReadError: false }),
+      updateData({ [collectionName]: documents, hasReadError: false }),
     );
   }
 
   function subscribeToVotes(poll) {
     function handleCounts(voteCounts) {
       const voteCountsByPollId = { ...guestData.voteCountsByPollId, [poll.id]: voteCounts };
-      scheduleUpdate({ voteCountsByPollId, hasReadError: false });
+      updateData({ voteCountsByPollId, hasReadError: false });
     }
     return startVoteCounter(api, poll, { onCounts: handleCounts, onError: handleError });
   }
@@ -55,8 +58,10 @@ export function createGuestStore(firebase, scope) {
     referenceCount -= 1;
     if (referenceCount > 0) return;
     subscriptions.forEach((cancelSubscription) => cancelSubscription());
+    clearTimeout(throttleTimer);
+    throttleTimer = null;
     guestData = EMPTY_GUEST_DATA;
-    publishData();
+    store.setState(guestData);
   }
 
   /** Follows the three collections until every caller has called the returned function. */

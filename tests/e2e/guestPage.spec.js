@@ -11,9 +11,9 @@ import {
   seedPoll,
 } from '../support/guestSession';
 
-async function openSeededPage(page, options) {
+async function openSeededPage(page, { poll, ...options } = {}) {
   const guestSession = await seedGuestSession(options);
-  await seedPoll(guestSession, options?.poll);
+  if (poll) await seedPoll(guestSession, poll);
   await openGuestPage(page, guestSession);
   return guestSession;
 }
@@ -153,7 +153,7 @@ test('a request resent after a lost response is stored once', async ({ page }) =
 });
 
 test('a vote shows the results, also after a reload', async ({ page }) => {
-  await openSeededPage(page);
+  await openSeededPage(page, { poll: {} });
 
   await getButton(page, 'Harbour Lights Out').tap();
   await expect(getListItem(page, 'Harbour Lights Out')).toContainText('100%');
@@ -181,7 +181,7 @@ test('long unbroken text fits a 320 px screen', async ({ page }) => {
 });
 
 test('the page has no serious accessibility finding', async ({ page }) => {
-  await openSeededPage(page);
+  await openSeededPage(page, { poll: {} });
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
@@ -194,6 +194,7 @@ test.describe('in a Turkish browser', () => {
     await expect(getButton(page, 'İsteği gönder')).toBeVisible();
 
     await getButton(page, 'English').tap();
+    await getButton(page, 'Türkçe').waitFor();
     await page.reload();
 
     await expect(getButton(page, 'Send request')).toBeVisible();

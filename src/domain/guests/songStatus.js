@@ -12,3 +12,8 @@ export function getSongStatus(session, items, songId) {
   if (laterItems.some((item) => item.songId === songId)) return 'upcoming';
   return session.playedItems.some((item) => item.songId === songId) ? 'played' : 'unlisted';
 }
+
+/** Returns whether `session` started the song `songId` at or after `timeMs`. */
+export function hasSongStartedSince(session, songId, timeMs) {
+  return session.playedItems.some((item) => item.songId === songId && item.startedAtMs >= timeMs);
+}

@@ -3,16 +3,21 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { ListSkeleton } from '../../../components/ListSkeleton';
 import { SPACING } from '../../../constants/theme';
-import { useConnectionStore } from '../../../contexts/StoresContext';
+import { useBandStore, useConnectionStore } from '../../../contexts/StoresContext';
 import { useGuestStore } from './useGuestStore';
 
 const hasAllCollections = ({ requests, polls, tips }) => Boolean(requests && polls && tips);
+const hasBandAndMembers = ({ band, members }) => band !== null && members.length > 0;
 
-/** Renders `children` once the requests, polls and tips of `sessionId` have arrived. */
+/**
+ * Renders `children` once the requests, polls and tips of `sessionId` have arrived, and the band
+ * and its members, which decide the tip controls.
+ */
 export function GuestDataGate({ sessionId, children }) {
   const { t } = useTranslation();
   const isOnline = useConnectionStore((state) => state.isOnline);
-  const isLoaded = useGuestStore(sessionId, hasAllCollections);
+  const isBandLoaded = useBandStore(hasBandAndMembers);
+  const isLoaded = useGuestStore(sessionId, hasAllCollections) && isBandLoaded;
   const hasReadError = useGuestStore(sessionId, (state) => state.hasReadError);
 
   if (!isLoaded && !isOnline) {

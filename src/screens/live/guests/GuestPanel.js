@@ -11,7 +11,7 @@ import { useGuestStore } from './useGuestStore';
 import { useSongMatcher } from './useSongMatcher';
 
 /**
- * The live session's guest window, requests, poll and tips. The leader works the requests and
+ * The live session's guest window, requests, poll and tips. The leader controls the requests and
  * polls, an admin the tips, and both the window. Other members only read.
  */
 export const GuestPanel = memo(function GuestPanel() {

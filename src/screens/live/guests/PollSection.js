@@ -4,6 +4,8 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/theme';
+import { useLiveStore } from '../../../contexts/StoresContext';
+import { hasSongStartedSince } from '../../../domain/guests/songStatus';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { EmptyCard } from './EmptyCard';
@@ -25,7 +27,7 @@ export function PollSection({ sessionId, findLibrarySong }) {
     if (!isLeader) return null;
     if (poll.open) return <ClosePollChip pollId={poll.id} disabled={!isConnected} />;
     const song = winner && findLibrarySong(winner.option);
-    return song && <QueueWinnerChip song={song} disabled={!isConnected} />;
+    return song && <QueueWinnerChip poll={poll} song={song} disabled={!isConnected} />;
   }
 
   return (
@@ -65,10 +67,15 @@ function ClosePollChip({ pollId, disabled }) {
   );
 }
 
-function QueueWinnerChip({ song, disabled }) {
+/** A song played before the poll opened is still offered, since guests can vote for a repeat. */
+function QueueWinnerChip({ poll, song, disabled }) {
   const { t } = useTranslation();
   const { openMenu } = useOverlays();
   const items = useQueueMenuItems(song);
+  const isPlayed = useLiveStore(
+    ({ liveSession }) => liveSession && hasSongStartedSince(liveSession, song.id, poll.createdAt),
+  );
+  if (isPlayed) return null;
   return (
     <Chip
       label={t('guests.poll.playWinner')}

@@ -13,8 +13,9 @@ export function useQueueMenuItems(song) {
   const [queueAtPlacement] = useAsyncAction(async (placement) => {
     await queueSong(song.id, placement);
     // The next song is already on screen, and a toast would cover the current one.
-    if (placement === 'endOfSet')
+    if (placement === 'endOfSet') {
       showToast({ message: t('guests.queuedAtSetEnd', { title: song.title }) });
+    }
   });
 
   if (!song) return [];
