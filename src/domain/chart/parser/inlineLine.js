@@ -1,7 +1,6 @@
 import { isChordToken, MAX_CHORD_LENGTH } from '../../chords/parseChord';
 import { isMisspelledChord, isWord, parseChordLine } from './chordLine';
 
-const BRACKET_PATTERN = /\[([^[\]]*)\]/g;
 /** Matches most lyrics and no repeat mark, which saves splitting the line into tokens. */
 const LYRIC_START_PATTERN = /^ *(?!x|twice)[a-z]/i;
 const BAR_MARK_PATTERN = /^[|/:]+$/;
@@ -41,21 +40,29 @@ function appendBracket(line, content, nextCharacter) {
   }
 }
 
+/** Returns the index of the first "]" that follows a "[" at or after `startIndex`, or -1. */
+function findClosingBracket(text, startIndex) {
+  const openIndex = text.indexOf('[', startIndex);
+  return openIndex === -1 ? -1 : text.indexOf(']', openIndex);
+}
+
 /** Builds the line in one pass, so that a long line leaves no list of parts in memory. */
 function buildLine(sourceText, chordOnly) {
   const line = { text: '', chordOnly, chords: [] };
   const notes = [];
   let sourceIndex = 0;
-  let match;
-  while ((match = BRACKET_PATTERN.exec(sourceText))) {
-    const content = match[1];
-    line.text += sourceText.slice(sourceIndex, match.index);
-    sourceIndex = match.index + match[0].length;
+  let closeIndex = findClosingBracket(sourceText, sourceIndex);
+  while (closeIndex !== -1) {
+    const openIndex = sourceText.lastIndexOf('[', closeIndex);
+    const content = sourceText.slice(openIndex + 1, closeIndex);
+    line.text += sourceText.slice(sourceIndex, openIndex);
+    sourceIndex = closeIndex + 1;
     if (content.startsWith('*')) {
       notes.push(content.slice(1).trim());
     } else {
       appendBracket(line, content, sourceText.charAt(sourceIndex));
     }
+    closeIndex = findClosingBracket(sourceText, sourceIndex);
   }
   line.text += sourceText.slice(sourceIndex);
   const note = notes.filter(Boolean).join(' ');
