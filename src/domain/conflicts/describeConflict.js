@@ -32,6 +32,12 @@ export function getChoiceOutcome(conflict, side) {
   return OUTCOMES[getConflictKind(conflict)][side];
 }
 
+/** Returns whether keeping `side` undoes a song's deletion, which has removed it from setlists. */
+export function isSongRestored({ collectionName, mine, theirs }, side) {
+  const [kept, discarded] = side === 'mine' ? [mine, theirs] : [theirs, mine];
+  return collectionName === 'songs' && kept.deletedAt === null && discarded.deletedAt !== null;
+}
+
 /**
  * Returns what differs between the two versions of a conflict: a
  * `{ kind: 'field', fieldName, mine, theirs }` per field, then the result of `diffCharts` or

@@ -1,5 +1,5 @@
 import { buildSetlist, buildSong } from '../../../tests/support/builders';
-import { getChoiceOutcome, listDifferences } from './describeConflict';
+import { getChoiceOutcome, isSongRestored, listDifferences } from './describeConflict';
 
 const EDITED = { deletedAt: null };
 const DELETED = { deletedAt: 1000 };
@@ -15,6 +15,19 @@ test.each([
 ])('keeping %s is "%s" when mine is %j and theirs is %j', (side, expected, mine, theirs) => {
   expect(getChoiceOutcome({ mine, theirs }, side)).toBe(expected);
 });
+
+test.each([
+  ['songs', 'mine', EDITED, DELETED, true],
+  ['songs', 'theirs', DELETED, EDITED, true],
+  ['songs', 'theirs', EDITED, DELETED, false],
+  ['songs', 'mine', EDITED, EDITED, false],
+  ['setlists', 'mine', EDITED, DELETED, false],
+])(
+  'isSongRestored in %s for %s of %j and %j is %s',
+  (collectionName, side, mine, theirs, isExpected) => {
+    expect(isSongRestored({ collectionName, mine, theirs }, side)).toBe(isExpected);
+  },
+);
 
 test.each([
   ['songs', buildSong, 'bpm', 96, null],

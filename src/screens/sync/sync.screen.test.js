@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSetItem, buildSetlist, buildSong } from '../../../tests/support/builders';
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { renderApp } from '../../../tests/support/renderApp';
-import { pressText } from '../../../tests/support/screenDriver';
+import { pressLabel, pressText } from '../../../tests/support/screenDriver';
 import { buildSyncStorage } from '../../../tests/support/syncStorage';
 
 const SONG = buildSong();
@@ -22,6 +23,12 @@ async function renderBand({ theirPatch, setlist = SETLIST, ...storedChanges }) {
   await songReference.update({ ...theirPatch, version: 2, updatedBy: bassist.userId });
   const storage = createMemoryStorage(buildSyncStorage({ bandId, ...user }, storedChanges));
   return { ...(await renderApp({ user, storage })), songReference };
+}
+
+/** Setlists download last. A conflict can be found before that, while nothing listens yet. */
+async function waitForFirstSync() {
+  await pressLabel('Setlists');
+  await screen.findByText('Friday at the Pier');
 }
 
 async function openConflict(summary) {
@@ -72,9 +79,12 @@ test('resolving the last conflict leads to the all-clear state', async () => {
 
 test('a version that arrives during the confirmation is not overwritten', async () => {
   const { songReference } = await renderBand({ edits: [{ ...SONG, bpm: 120 }] });
+  await waitForFirstSync();
   await openConflict('Bassist changed it too');
   await pressText('Keep mine');
-  await act(() => songReference.update({ bpm: 70, version: 3, updatedAt: new Date() }));
+  await act(() =>
+    songReference.update({ bpm: 70, version: 3, updatedAt: FieldValue.serverTimestamp() }),
+  );
   await screen.findByText('70', { includeHiddenElements: true });
   await pressText('Keep my version');
   expect(await screen.findByText(/has just changed again/)).toBeOnTheScreen();
@@ -108,7 +118,7 @@ test('the status bar reports a failed background write', async () => {
 
 test('a song that a bandmate deleted is restored from Recently deleted', async () => {
   const { songReference } = await renderBand({ theirPatch: { deletedAt: new Date() } });
-  fireEvent.press(screen.getByLabelText('Settings'));
+  await pressLabel('Settings');
   await pressText('Recently deleted');
   await screen.findByText(/^Bassist · /);
   await pressText('Restore');

@@ -4,7 +4,11 @@ import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { SPACING } from '../../../constants/theme';
 import { useStores } from '../../../contexts/StoresContext';
-import { findConflict, getChoiceOutcome } from '../../../domain/conflicts/describeConflict';
+import {
+  findConflict,
+  getChoiceOutcome,
+  isSongRestored,
+} from '../../../domain/conflicts/describeConflict';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { getDocumentName } from '../documentLabels';
@@ -18,9 +22,12 @@ export function ConflictActions({ conflict }) {
   const [keepVersion] = useAsyncAction(async (side) => {
     const outcome = getChoiceOutcome(conflict, side);
     const name = getDocumentName(conflict[side]);
+    const message = t(`sync.outcomes.${outcome}.message`);
     const isConfirmed = await requestConfirmation({
       title: t(`sync.outcomes.${outcome}.title`, { name }),
-      message: t(`sync.outcomes.${outcome}.message`),
+      message: isSongRestored(conflict, side)
+        ? `${message} ${t('sync.conflict.removedFromSetlists')}`
+        : message,
       confirmLabel: t(`sync.outcomes.${outcome}.confirm`),
       isDestructive: conflict[side].deletedAt !== null,
     });
