@@ -42,6 +42,9 @@ defineScreenshots('setlists-view', async (scenario) => {
   const band = await openSetlistsTab(scenario, { songs, setlists });
   await getVisibleText(page, 'Friday at the Pier').waitFor();
   await captureScreen('list');
+  await getButton(page, t('setlists.optionsFor', { name: 'Acoustic ideas' })).tap();
+  await captureScreen('menu');
+  await dismissSheet(page);
 
   await getVisibleText(page, 'Friday at the Pier').tap();
   await captureScreen('setlist');
@@ -64,6 +67,20 @@ defineScreenshots('setlists-edit', async (scenario) => {
   await getVisibleText(page, 'Friday at the Pier').tap();
   await getButton(page, t('common.edit')).tap();
   await captureScreen('items');
+
+  await getButton(page, t('setlists.addSongs')).tap();
+  await page.getByRole('checkbox', { name: 'Borrowed Coat' }).waitFor();
+  await captureScreen('song-picker');
+  await dismissSheet(page);
+  for (const [screenName, optionLabel] of [
+    ['key', t('setlists.edit.key')],
+    ['note', t('setlists.edit.editNote')],
+  ]) {
+    await getButton(page, t('setlists.optionsFor', { name: 'Harbour Lights Out' })).tap();
+    await getButton(page, optionLabel).tap();
+    await captureScreen(screenName);
+    await dismissSheet(page);
+  }
 
   const setName = t('setlists.setName', { number: 2 });
   await getButton(page, t('setlists.optionsFor', { name: setName })).tap();

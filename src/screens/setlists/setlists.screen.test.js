@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { Platform } from 'react-native';
 import { adminFirestore } from '../../../dev/seed/adminClients';
@@ -18,15 +18,15 @@ async function renderSetlist({ isLive = false, ...setlistFields } = {}) {
   const band = await seedBand({ songs, setlists: [buildSetlist({ songs, ...setlistFields })] });
   if (isLive) await seedLiveSession(band);
   const services = await renderApp({ user: band.members[0] });
-  fireEvent.press(screen.getByLabelText('Setlists'));
-  fireEvent.press(await screen.findByText('Friday at the Pier'));
+  await pressLabel('Setlists');
+  await pressText('Friday at the Pier');
   if (isLive) await screen.findByLabelText('Open show');
   const reference = adminFirestore.doc(`bands/${band.bandId}/setlists/${band.setlists[0].id}`);
   const nextVersion = { version: 2, updatedAt: FieldValue.serverTimestamp() };
   return {
     ...services,
-    editAsBandmate: (fields) => reference.update({ ...fields, ...nextVersion }),
-    readServerSetlist: async () => (await reference.get()).data(),
+    editAsBandmate: (fields) => act(() => reference.update({ ...fields, ...nextVersion })),
+    readServerSetlist: () => act(async () => (await reference.get()).data()),
   };
 }
 
@@ -55,10 +55,20 @@ test('the shared PDF is named after the setlist', async () => {
   expect(printer.sharePdf).toHaveBeenCalledWith(expect.anything(), 'Friday at the Pier.pdf');
 });
 
+test('Print previews the chosen layout', async () => {
+  const { printer } = await renderSetlist();
+  await pressLabel('Print');
+  await pressText('Chart pack');
+  await pressLabel('Preview and print');
+  expect(printer.showPrintPreview.mock.lastCall[0].html).toContain('Set 1 · 2/2 · Guitar');
+});
+
 test('Undo restores a deleted setlist', async () => {
   await renderSetlist();
-  await chooseOption('Friday at the Pier', 'Delete setlist');
-  await screen.findByText('No setlists yet');
+  await pressLabel('Options for Friday at the Pier');
+  // The toast expires by the clock, so this press does not wait for the menu's exit animation.
+  await act(async () => fireEvent.press(screen.getByText('Delete setlist')));
+  await screen.findByText('No setlists yet', { includeHiddenElements: true });
   await pressLabel('Undo');
   expect(await screen.findByText('Friday at the Pier')).toBeOnTheScreen();
 });
@@ -123,12 +133,11 @@ test('item 301 is refused', async () => {
 test('an edit that a bandmate saves while the editor is open becomes a conflict', async () => {
   const { editAsBandmate } = await renderEditor();
   await chooseOption('İskele', 'Split set here');
-  await Promise.all([
-    editAsBandmate({ name: 'Saturday' }),
-    screen.findAllByText('Saturday', { includeHiddenElements: true }),
-  ]);
+  await editAsBandmate({ name: 'Saturday' });
+  await screen.findAllByText('Saturday', { includeHiddenElements: true });
   await pressLabel('Save');
-  expect(await screen.findByText('A bandmate changed this setlist too.')).toBeOnTheScreen();
+  await pressText('Compare');
+  expect(await screen.findByText('Two versions of this setlist')).toBeOnTheScreen();
 });
 
 test('the leader saves a live setlist in the session’s transaction', async () => {
