@@ -4,6 +4,7 @@ import { tapRow, getButton, getVisibleText, openTab, signInToBand } from '../sup
 import { startFaultProxy } from '../support/faultProxy';
 import { defineScreenshots } from '../support/screenshots';
 
+const BAND_NAME = 'Night Shift';
 const BANDMATES = [
   { displayName: 'Lead Singer', instrument: 'vocals' },
   { displayName: 'Bassist', instrument: 'bass' },
@@ -15,19 +16,23 @@ function tapSheetButton(page, name) {
   return getButton(page.getByRole('dialog'), name).tap();
 }
 
-async function openSettings({ page, t }, user, options) {
-  await signInToBand(page, user, options);
+/** Opens Settings as `members[memberIndex]`, and waits for the songs, the band and its members. */
+async function openSettings({ page, t }, members, { memberIndex = 0, ports } = {}) {
+  const memberText = members.length > 1 ? String(members.length) : t('settings.band.invitePrompt');
+  await signInToBand(page, members[memberIndex], { ports });
   await openTab(page, t('common.tabs.settings'));
   await page.getByRole('button', { name: 'ChordPro' }).waitFor();
+  await getVisibleText(page, BAND_NAME).first().waitFor();
+  await getVisibleText(page, memberText).waitFor();
 }
 
 function seedDemoBand(members) {
-  return seedBand({ ...buildDemoLibrary(), members });
+  return seedBand({ ...buildDemoLibrary(), name: BAND_NAME, members });
 }
 
 defineScreenshots('settings', async ({ page, t, profile, captureScreen }) => {
   const { members } = await seedDemoBand([{ profile }, ...BANDMATES]);
-  await openSettings({ page, t }, members[0]);
+  await openSettings({ page, t }, members);
   await captureScreen('overview');
 
   await tapRow(page, t('settings.members.title'));
@@ -61,7 +66,7 @@ defineScreenshots('settings', async ({ page, t, profile, captureScreen }) => {
 
 defineScreenshots('settings-only-member', async ({ page, t, profile, captureScreen }) => {
   const { members } = await seedDemoBand([{ profile }]);
-  await openSettings({ page, t }, members[0]);
+  await openSettings({ page, t }, members);
   await captureScreen('overview');
   await tapRow(page, t('settings.members.title'));
   await captureScreen('invite');
@@ -77,7 +82,7 @@ defineScreenshots('settings-offline', async ({ page, t, profile, captureScreen }
   const { members } = await seedDemoBand([BANDMATES[0], { profile }]);
   const proxy = await startFaultProxy();
   try {
-    await openSettings({ page, t }, members[1], { ports: proxy.ports });
+    await openSettings({ page, t }, members, { memberIndex: 1, ports: proxy.ports });
   } finally {
     await proxy.stopProxy();
   }

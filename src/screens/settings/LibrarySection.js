@@ -38,7 +38,7 @@ export function LibrarySection() {
         <ListRow
           hasChevron
           icon="trash-outline"
-          title={t('settings.library.recentlyDeleted')}
+          title={t('sync.deleted.title')}
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
       </RowGroup>

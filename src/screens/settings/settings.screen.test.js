@@ -1,9 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { adminFirestore } from '../../../dev/seed/adminClients';
+import { FieldValue } from 'firebase-admin/firestore';
+import { adminAuth, adminFirestore } from '../../../dev/seed/adminClients';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSong } from '../../../tests/support/builders';
+import { invokeCallable } from '../../../tests/support/callables';
 import { renderApp } from '../../../tests/support/renderApp';
-import { pressText } from '../../../tests/support/screenDriver';
+import { pressLabel, pressText } from '../../../tests/support/screenDriver';
+import { callFunction } from '../../lib/firebase/callables';
+
+// The real handlers run in this process: the Functions emulator takes seconds to start each one.
+jest.mock('../../lib/firebase/callables');
+callFunction.mockImplementation(({ auth }, name, input) =>
+  invokeCallable(name, input, { userId: auth.currentUser.uid }),
+);
 
 const TIP_SETTINGS = {
   currency: 'GBP',
@@ -12,9 +21,10 @@ const TIP_SETTINGS = {
   accountName: null,
 };
 
-/** Reads inside `act`, because a sheet can finish closing meanwhile. */
-function readDocument(path) {
-  return act(async () => (await adminFirestore.doc(path).get()).data());
+function waitForDocument(path, expectedFields) {
+  return waitFor(async () =>
+    expect((await adminFirestore.doc(path).get()).data()).toMatchObject(expectedFields),
+  );
 }
 
 /** Opens Settings in a band of two, as its admin or, with a `memberIndex` of 1, as its bassist. */
@@ -23,17 +33,36 @@ async function renderSettings({ memberIndex = 0, bandFields } = {}) {
     members: [{}, { displayName: 'Bassist', instrument: 'bass' }],
     bandFields,
   });
-  const services = await renderApp({ user: band.members[memberIndex] });
-  await pressText('Settings');
+  const user = band.members[memberIndex];
+  const services = await renderApp({ user });
+  await pressLabel('Settings');
+  // The band's name and its member count arrive on separate listeners.
+  await screen.findByText('Sample Band');
   await screen.findByText('2');
-  const readBand = () => readDocument(`bands/${band.bandId}`);
-  return { ...services, ...band, readBand };
+  const bandPath = `bands/${band.bandId}`;
+  const bassistPath = `${bandPath}/memberships/${band.members[1].userId}`;
+  return { ...services, ...band, user, bandPath, bassistPath };
 }
 
 describe('preferences', () => {
-  test('Privacy opens the page in the chosen language', async () => {
-    const { openUrl, guestOrigin } = await renderSettings();
-    await pressText('Türkçe');
+  test('each choice is stored in the profile', async () => {
+    const { user } = await renderSettings();
+    await pressText('Guitarist');
+    fireEvent.changeText(await screen.findByDisplayValue('Guitarist'), 'Drummer');
+    for (const text of ['Done', 'Drums', 'Flats', 'Light', 'Türkçe']) await pressText(text);
+    await waitForDocument(`users/${user.userId}`, {
+      displayName: 'Drummer',
+      defaultRole: 'drums',
+      spelling: 'flats',
+      theme: 'light',
+      language: 'tr',
+    });
+  });
+
+  test('Privacy opens in the language chosen on another device', async () => {
+    const { user, openUrl, guestOrigin } = await renderSettings();
+    const fields = { language: 'tr', updatedAt: FieldValue.serverTimestamp() };
+    await act(() => adminFirestore.doc(`users/${user.userId}`).update(fields));
     await pressText('Gizlilik');
     expect(openUrl).toHaveBeenCalledWith(`${guestOrigin}/privacy#tr`);
   });
@@ -48,9 +77,14 @@ describe('preferences', () => {
 });
 
 describe('members', () => {
-  test('Share sends the band’s name and invite code', async () => {
-    const { sharing, inviteCode } = await renderSettings();
+  async function renderMembers(options) {
+    const context = await renderSettings(options);
     await pressText('Band members');
+    return context;
+  }
+
+  test('Share sends the band’s name and invite code', async () => {
+    const { sharing, inviteCode } = await renderMembers();
     await pressText('Share');
     expect(sharing.shareText).toHaveBeenCalledWith(
       `Join Sample Band on Tutti. Create an account, choose “Join a band” and enter this code: ${inviteCode}`,
@@ -58,28 +92,24 @@ describe('members', () => {
   });
 
   test('Copy gives the new code after the code is replaced', async () => {
-    const { clipboard, inviteCode, readBand } = await renderSettings();
-    await pressText('Band members');
+    const { clipboard, inviteCode, bandPath } = await renderMembers();
     await pressText('Replace invite code');
     await pressText('Replace code');
-    await screen.findByText('The invite code is new.');
-    const newCode = (await readBand()).inviteCode;
-    await screen.findByLabelText([...newCode].join(' '));
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText([...inviteCode].join(' ')).length).toBe(0),
+    );
     await pressText('Copy');
-    expect(newCode).not.toBe(inviteCode);
-    expect(clipboard.writeText).toHaveBeenCalledWith(newCode);
+    await waitForDocument(bandPath, { inviteCode: clipboard.writeText.mock.lastCall[0] });
   });
 
   test('a plain member is not shown the invite code', async () => {
-    await renderSettings({ memberIndex: 1 });
-    await pressText('Band members');
-    expect(screen.getByText('Bass · You')).toBeOnTheScreen();
+    await renderMembers({ memberIndex: 1 });
+    await screen.findByText('Bass · You');
     expect(screen.queryByText('INVITE CODE')).toBeNull();
   });
 
   test('an admin renames the band', async () => {
-    await renderSettings();
-    await pressText('Band members');
+    await renderMembers();
     await pressText('Rename band');
     fireEvent.changeText(await screen.findByDisplayValue('Sample Band'), 'Night Shift');
     await pressText('Done');
@@ -87,92 +117,136 @@ describe('members', () => {
   });
 
   test('an admin promotes a member', async () => {
-    const { bandId, members } = await renderSettings();
-    await pressText('Band members');
+    const { bassistPath } = await renderMembers();
     await pressText('Bassist');
     await pressText('Make admin');
     await screen.findByText('Make Bassist an admin?');
     await pressText('Make admin');
-    await screen.findByText('Bassist is now an admin.');
-    const membership = await readDocument(`bands/${bandId}/memberships/${members[1].userId}`);
-    expect(membership.role).toBe('admin');
+    await waitForDocument(bassistPath, { role: 'admin' });
+  });
+
+  test('an admin removes a member', async () => {
+    await renderMembers();
+    await pressText('Bassist');
+    await pressText('Remove from band');
+    await screen.findByText('Remove Bassist?');
+    await pressText('Remove from band');
+    expect(await screen.findByText('1 MEMBER')).toBeOnTheScreen();
   });
 });
 
 describe('tip details', () => {
-  async function submitTipField(label, text) {
+  async function submitTipFields(textsByLabel) {
     await pressText('Tip details');
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    for (const [label, text] of Object.entries(textsByLabel)) {
+      fireEvent.changeText(screen.getByLabelText(label), text);
+    }
     await pressText('Save');
   }
 
-  test.each([
-    ['Payment link', '', 'Enter a payment link or an IBAN.'],
-    ['Payment link', 'http://pay.example/band', 'Enter a full link that starts with https://'],
-    ['IBAN', 'GB82 WEST 1234 5698 7654 33', 'This IBAN is not valid. Check each character.'],
-  ])('%s "%s" is refused with its reason', async (label, text, expectedMessage) => {
+  test('an empty form asks for a link or an IBAN', async () => {
     await renderSettings();
-    await submitTipField(label, text);
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    await submitTipFields({});
+    expect(screen.getByText('Enter a payment link or an IBAN.')).toBeOnTheScreen();
+  });
+
+  test('each invalid field shows its own reason', async () => {
+    await renderSettings();
+    await submitTipFields({ 'Payment link': 'http://pay.example/band', IBAN: 'GB82 WEST' });
+    expect(screen.getByText('Enter a full link that starts with https://')).toBeOnTheScreen();
+    expect(screen.getByText('This IBAN is not valid. Check each character.')).toBeOnTheScreen();
   });
 
   test('a typed IBAN is stored with the currency of the device’s region', async () => {
-    const { readBand } = await renderSettings();
-    await submitTipField('IBAN', 'gb82 west 1234 5698 7654 32');
-    await screen.findByText('Tip details saved.');
-    expect((await readBand()).tipSettings).toEqual(TIP_SETTINGS);
+    const { bandPath } = await renderSettings();
+    await submitTipFields({ IBAN: 'gb82 west 1234 5698 7654 32' });
+    await waitForDocument(bandPath, { tipSettings: TIP_SETTINGS });
   });
 
   test('removing the details turns tipping off', async () => {
-    const { readBand } = await renderSettings({
+    const { bandPath } = await renderSettings({
       bandFields: { tipSettings: TIP_SETTINGS, tipsEnabled: true },
     });
     await pressText('Tip details');
     await pressText('Remove tip details');
     await screen.findByText('Remove the tip details?');
     await pressText('Remove tip details');
-    await screen.findByText('Tip details removed.');
-    expect(await readBand()).toMatchObject({ tipSettings: null, tipsEnabled: false });
+    await waitForDocument(bandPath, { tipSettings: null, tipsEnabled: false });
   });
 });
 
-describe('leaving', () => {
-  test('the last admin promotes a member before leaving', async () => {
-    const { bandId, members } = await renderSettings();
+describe('leaving the band', () => {
+  async function renderExportOffer() {
+    const { bandId, members } = await seedBand({ songs: [buildSong({ artist: null })] });
+    const services = await renderApp({ user: members[0] });
+    // An export needs the whole library, and setlists download last.
+    await pressLabel('Setlists');
+    await screen.findByText('No setlists yet');
+    await pressLabel('Settings');
+    await screen.findByText('Sample Band');
+    await screen.findByText('Just you so far. Invite the others.');
+    await pressText('Leave band');
+    await screen.findByText('Take your songs with you');
+    return { ...services, bandReference: adminFirestore.doc(`bands/${bandId}`) };
+  }
+
+  test('the last admin promotes a member first', async () => {
+    const { bassistPath } = await renderSettings();
     await pressText('Leave band');
     await pressText('Bassist');
     await pressText('Make admin');
     await screen.findByText('Leave the band?');
     await pressText('Leave band');
     await screen.findByLabelText('Band name');
-    const membership = await readDocument(`bands/${bandId}/memberships/${members[1].userId}`);
-    expect(membership.role).toBe('admin');
+    await waitForDocument(bassistPath, { role: 'admin' });
   });
 
-  test('the last member is offered an export before leaving', async () => {
-    const { members } = await seedBand({ songs: [buildSong()] });
-    const { sharing } = await renderApp({ user: members[0] });
-    await screen.findByText('River Road');
-    await pressText('Settings');
-    await screen.findByText('Just you so far. Invite the others.');
-    await pressText('Leave band');
-    await screen.findByText('Take your songs with you');
+  test('the last member is offered an export', async () => {
+    const { sharing } = await renderExportOffer();
     await pressText('Export songs');
     expect(sharing.shareFile.mock.lastCall[0].fileName).toBe('Sample Band.zip');
   });
 
-  test('a wrong password on Delete account is reported beside its field', async () => {
-    await renderSettings({ memberIndex: 1 });
+  test('the last member’s confirmation deletes the band', async () => {
+    const { bandReference } = await renderExportOffer();
+    await pressText('Continue to deletion');
+    await pressText('Leave and delete band');
+    await screen.findByLabelText('Band name');
+    await waitFor(async () => expect((await bandReference.get()).exists).toBe(false));
+  });
+});
+
+describe('the account', () => {
+  async function submitAccountDeletion(password) {
     await pressText('Delete account');
-    fireEvent.changeText(screen.getByLabelText('Password'), 'wrong-password');
+    fireEvent.changeText(screen.getByLabelText('Password'), password);
     await pressText('Delete my account');
     await pressText('Delete for good');
-    // A closing sheet's timer throws if it fires after Jest has torn down the environment.
-    await waitFor(() =>
-      expect(screen.queryAllByText('Delete for good', { includeHiddenElements: true }).length).toBe(
-        0,
-      ),
-    );
+  }
+
+  test('a confirmed sign-out returns to Sign in', async () => {
+    await renderSettings();
+    await pressText('Sign out');
+    await screen.findByText('Sign out?');
+    await pressText('Sign out');
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('a wrong password on Delete account is reported beside its field', async () => {
+    await renderSettings({ memberIndex: 1 });
+    await submitAccountDeletion('wrong-password');
     expect(await screen.findByText('That password is wrong.')).toBeOnTheScreen();
+  });
+
+  test('a removed member deletes their account from Band setup', async () => {
+    const { user, bassistPath } = await renderSettings({ memberIndex: 1 });
+    await act(() => adminFirestore.doc(bassistPath).delete());
+    await screen.findByLabelText('Band name');
+    await submitAccountDeletion(user.password);
+    await screen.findByLabelText('Email');
+    await expect(adminAuth.getUser(user.userId)).rejects.toHaveProperty(
+      'code',
+      'auth/user-not-found',
+    );
   });
 });

@@ -38,6 +38,11 @@ export function DeleteAccountScreen() {
   const [passwordError, setPasswordError] = useState(null);
   const [submitDeletion, isDeleting] = useAsyncAction(confirmAndDelete, { onError: showFailure });
 
+  function changePassword(text) {
+    setPassword(text);
+    setPasswordError(null);
+  }
+
   async function confirmAndDelete() {
     setPasswordError(password ? null : t('common.passwordRequired'));
     if (!password) return;
@@ -69,7 +74,7 @@ export function DeleteAccountScreen() {
           value={password}
           hint={t('settings.deleteAccount.passwordHint')}
           error={passwordError}
-          onChangeText={setPassword}
+          onChangeText={changePassword}
         />
         <OfflineNotice message={t('settings.deleteAccount.offline')} />
         <Button

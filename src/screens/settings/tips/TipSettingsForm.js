@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
+import { shallow } from 'zustand/shallow';
 import {
   MAX_ACCOUNT_NAME_LENGTH,
   TIP_CURRENCIES,
