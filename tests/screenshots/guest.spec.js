@@ -70,6 +70,10 @@ defineGuestScreenshots('guest', { state: 'ready', guestOpen: false }, async (sce
   await captureState('setlist', messages.privacy);
 
   const privacyPath = await page.getByRole('link', { name: messages.privacy }).getAttribute('href');
+  await page.route('**/main.js', (route) => route.abort());
+  await page.reload();
+  await captureState('load-error', 'JavaScript');
+
   await page.goto(`${HOSTING_ORIGIN}${privacyPath}`);
   await captureState('privacy', messages.privacy);
 });
@@ -99,7 +103,8 @@ defineGuestScreenshots('guest-request', {}, async (scenario) => {
     await updateMatchingDocuments(requests.where('songText', '==', songText), { state });
   }
   await advanceToNextPoll(page);
-  await captureState('rate-limited', messages.requestAccepted);
+  await page.getByText(messages.requestAccepted).waitFor();
+  await captureState('rate-limited', messages.requestRateLimited);
 });
 
 defineGuestScreenshots('guest-tip', {}, async ({ page, messages, guestSession, captureState }) => {

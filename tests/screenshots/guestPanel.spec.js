@@ -73,6 +73,9 @@ defineScreenshots('guestPanel', async ({ page, t, profile, isTablet, captureScre
   await captureScreen('tips');
   await scrollToText(page, 'Which encore?');
   await captureScreen('poll');
+  await getButton(page, t('guests.poll.close')).tap();
+  await getButton(page, t('guests.poll.playWinner')).waitFor();
+  await captureScreen('poll-closed');
   await scrollToText(page, t('guests.window.open'));
   await captureScreen('requests');
 
@@ -88,7 +91,7 @@ defineScreenshots('guestPanel', async ({ page, t, profile, isTablet, captureScre
     await getButton(page, t('live.tabs.open')).tap();
     await page.getByRole('radio', { name: t('live.tabs.guests') }).tap();
   }
-  await getButton(page, t('guests.poll.close')).waitFor({ state: 'detached' });
+  await getButton(page, t('guests.poll.create')).waitFor({ state: 'detached' });
   await page.getByText(voteTotal).waitFor();
   await captureScreen('follower');
 
