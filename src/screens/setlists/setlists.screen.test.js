@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { Platform } from 'react-native';
 import { adminFirestore } from '../../../dev/seed/adminClients';
@@ -101,7 +101,7 @@ test('Undo reverts only the last edit', async () => {
   await chooseOption('İskele', 'Move up');
   await chooseOption('River Road', 'Remove from setlist');
   await pressLabel('Undo');
-  expect(getRowNames()).toEqual(['SET 1', 'İskele', 'River Road']);
+  await waitFor(() => expect(getRowNames()).toEqual(['SET 1', 'İskele', 'River Road']));
 });
 
 test('leaving with unsaved changes asks first', async () => {
