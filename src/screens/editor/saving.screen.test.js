@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { buildSetlist, buildSong } from '../../../tests/support/builders';
@@ -10,13 +10,22 @@ async function removeFirstChord() {
   await pressLabel('Remove chord');
 }
 
+async function storeDraftAndUnmount() {
+  const seededSong = await openSeededSong();
+  await removeFirstChord();
+  await cleanupAsync();
+  return seededSong;
+}
+
 function updateAsBandmate(path, fields) {
-  return adminFirestore.doc(path).update({
-    ...fields,
-    version: FieldValue.increment(1),
-    updatedBy: 'bandmate',
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  return act(() =>
+    adminFirestore.doc(path).update({
+      ...fields,
+      version: FieldValue.increment(1),
+      updatedBy: 'bandmate',
+      updatedAt: FieldValue.serverTimestamp(),
+    }),
+  );
 }
 
 function expectStoredFields(path, expectedFields) {
@@ -58,9 +67,7 @@ test('discarding closes the Editor even if its draft cannot be removed', async (
 });
 
 test('a draft is restored after a restart and can be discarded', async () => {
-  const { user, storage } = await openSeededSong();
-  await removeFirstChord();
-  cleanup();
+  const { user, storage } = await storeDraftAndUnmount();
   await openSongEditor({ user, storage });
   expect(screen.queryByLabelText('G on “Down”')).toBeNull();
   await pressLabel('Discard');
@@ -69,9 +76,7 @@ test('a draft is restored after a restart and can be discarded', async () => {
 });
 
 test('a restored draft conflicts with an edit that a bandmate made meanwhile', async () => {
-  const { user, storage, songPath } = await openSeededSong();
-  await removeFirstChord();
-  cleanup();
+  const { user, storage, songPath } = await storeDraftAndUnmount();
   await updateAsBandmate(songPath, { bpm: 120 });
   await openSongEditor({ user, storage });
   await screen.findByText(/^A bandmate has changed this song/);
@@ -79,6 +84,18 @@ test('a restored draft conflicts with an edit that a bandmate made meanwhile', a
   await screen.findByLabelText('Edit');
   await pressLabel('Back');
   expect(await screen.findByLabelText('Changed by two people')).toBeOnTheScreen();
+});
+
+test('the Editor of a deleted song opens once the song is restored', async () => {
+  const { user, storage, songPath } = await storeDraftAndUnmount();
+  await openSongEditor({ user, storage });
+  await updateAsBandmate(songPath, { deletedAt: FieldValue.serverTimestamp() });
+  await screen.findByText(/^A bandmate has deleted this song/);
+  await pressLabel('Discard');
+  await pressLabel('Discard changes');
+  await screen.findByRole('button', { name: 'Recently deleted' });
+  await updateAsBandmate(songPath, { deletedAt: null });
+  expect(await screen.findByLabelText('G on “Down”')).toBeOnTheScreen();
 });
 
 test('a failed draft write is shown', async () => {
