@@ -1,11 +1,21 @@
 // `conversion` is a result of `convertChart`.
 import { listChords } from '../chart/capo';
 import { getKeyShift } from '../chords/keys';
+import { foldText } from '../text/foldText';
 import { createDraft } from './songDraft';
 
-function fillEmptyFields(fields, { song, statedFields }) {
+/** The parser makes a title and notes of the text above the chart, and none of it may be lost. */
+function mergeNotes({ title, notes }, { song, statedFields }) {
+  const isTitleUnused =
+    statedFields.title && title.trim() !== '' && foldText(title) !== foldText(song.title);
+  const heading = isTitleUnused ? [song.title, song.artist].filter(Boolean).join(' - ') : null;
+  const newNotes = [heading, song.notes].filter((text) => text && !notes.includes(text));
+  return [notes, ...newNotes].filter(Boolean).join('\n');
+}
+
+function fillEmptyFields(fields, conversion) {
+  const { song, statedFields } = conversion;
   const pastedFields = createDraft(song).fields;
-  const hasNotes = fields.notes.includes(pastedFields.notes);
   return {
     title: fields.title.trim() || (statedFields.title ? song.title : ''),
     artist: fields.artist.trim() || pastedFields.artist,
@@ -14,8 +24,7 @@ function fillEmptyFields(fields, { song, statedFields }) {
     timeSig: fields.timeSig ?? statedFields.timeSig ?? null,
     duration: fields.duration || pastedFields.duration,
     capo: fields.capo || song.capo,
-    // The parser moves text above the chart into the notes, so dropping them would lose it.
-    notes: hasNotes ? fields.notes : `${fields.notes}\n${pastedFields.notes}`.trim(),
+    notes: mergeNotes(fields, conversion),
   };
 }
 

@@ -20,7 +20,22 @@ test('stated fields fill the empty ones', () => {
 });
 
 test('appending leaves filled fields alone', () => {
-  expect(appendChart(DRAFT, convertChart(HEADER + CHART), randomUUID).fields).toEqual(DRAFT.fields);
+  const { fields } = appendChart(DRAFT, convertChart(HEADER + CHART), randomUUID);
+  expect(fields).toMatchObject({
+    title: 'River Road',
+    artist: 'Sample Band',
+    key: 'G',
+    bpm: '96',
+    timeSig: '4/4',
+  });
+});
+
+test.each([
+  ['another title goes into the notes', 'Paper Boats', 'Paper Boats'],
+  ['the same title adds no note', 'RIVER ROAD', ''],
+])('pasting %s', (_, title, expectedNotes) => {
+  const conversion = convertChart(`Title: ${title}\n\n${CHART}`);
+  expect(appendChart(DRAFT, conversion, randomUUID).fields.notes).toBe(expectedNotes);
 });
 
 test('a chart that states nothing fills nothing', () => {
