@@ -4,7 +4,7 @@ import { splitAtBassNote } from '../../domain/layout/bassNote';
 import { WIDTH_TOLERANCE } from '../../domain/layout/chartMetrics';
 import { hyphenateSegment } from '../../domain/layout/hyphenateSegment';
 import { measureText } from '../../domain/layout/measureText';
-import { ChartText, preserveSpaces } from './ChartText';
+import { ChartText, preserveSpaces, preventLigatures } from './ChartText';
 
 /** Covers the rounding of font sizes and view frames to whole pixels. */
 const CHORD_BOX_PADDING = 2;
@@ -96,11 +96,6 @@ function getMinTextWidth({ chord, chordWidth, text }, metrics) {
   const minWidth = chordWidth + metrics.chordGap;
   const isWideEnough = measureText(text, metrics.lyric) > minWidth * MAX_WIDTH_OVERESTIMATE;
   return chord === null || isWideEnough ? 0 : minWidth;
-}
-
-/** JetBrains Mono draws "|-" and "---" as one sign. Its en dash is as wide and joins nothing. */
-function preventLigatures(text) {
-  return text.replaceAll('-', '\u2013');
 }
 
 function ChordOnlySegments({ row, metrics, styles }) {

@@ -11,6 +11,11 @@ export function preserveSpaces(text) {
   return text.replace(/[ \t\r\n]/g, '\u00a0');
 }
 
+/** JetBrains Mono draws "|-" and "---" as one sign. Its en dash is as wide and joins nothing. */
+export function preventLigatures(text) {
+  return text.replaceAll('-', '\u2013');
+}
+
 /** One line of text at the exact size that the layout measured. */
 export function ChartText(textProps) {
   return <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip" {...textProps} />;

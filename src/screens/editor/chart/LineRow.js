@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { getFontStyle } from '../../../components/chart/ChartText';
+import { getFontStyle, preventLigatures } from '../../../components/chart/ChartText';
 import { GroupedRow } from '../../../components/RowGroup';
 import { isTablatureLine } from '../../../domain/chart/tablature';
 import { findLine } from '../../../domain/editor/sectionEdits';
@@ -31,7 +31,7 @@ export const LineRow = memo(function LineRow({
     <GroupedRow style={styles.row}>
       {isTablature ? (
         <AppText allowFontScaling={false} numberOfLines={1} style={getFontStyle(metrics.tablature)}>
-          {line.text}
+          {preventLigatures(line.text)}
         </AppText>
       ) : (
         <View>

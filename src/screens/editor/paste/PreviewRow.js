@@ -1,6 +1,11 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChartText, getFontStyle, preserveSpaces } from '../../../components/chart/ChartText';
+import {
+  ChartText,
+  getFontStyle,
+  preserveSpaces,
+  preventLigatures,
+} from '../../../components/chart/ChartText';
 import { getSectionColorName } from '../../../components/chart/sectionColors';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { ChordChip } from '../ChordChip';
@@ -33,7 +38,7 @@ export function PreviewRow({ row, metrics }) {
               { left: segment.x, color: colors[colorName] },
             ]}
           >
-            {preserveSpaces(segment.text)}
+            {preserveSpaces(kind === 'tablature' ? preventLigatures(segment.text) : segment.text)}
           </ChartText>
         </Fragment>
       ))}
