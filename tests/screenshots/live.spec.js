@@ -81,6 +81,11 @@ defineScreenshots(
     await sendAction('live.setlist.playNow');
     await sendAction('live.actions.startBreak');
     await captureBoth('break');
+    await tapButton(leader, 'setlists.view.stageMode');
+    await getButton(leader, t('stage.exit')).waitFor();
+    await leader.keyboard.press('PageDown');
+    await captureScreen('stage-break');
+    await tapButton(leader, 'stage.exit');
 
     await sendAction('live.actions.resume');
     for (let songCount = 0; songCount < 4; songCount += 1) await sendAction('live.actions.next');

@@ -7,6 +7,11 @@ export async function openApp(page, { ports = {} } = {}) {
   await page.goto(`${PREVIEW_ORIGIN}/?${query}`);
 }
 
+/** Removes the app's listeners from the emulator. It does nothing on a page without the app. */
+export function stopApp(page) {
+  return page.evaluate(() => globalThis.stopApp?.());
+}
+
 /** Submits the Sign in form, in any language. */
 export async function submitSignIn(page, { email, password }) {
   await page.locator('[autocomplete=email]').fill(email);

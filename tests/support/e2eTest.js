@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { createDevicePage } from './appDriver';
+import { createDevicePage, stopApp } from './appDriver';
 
 export { expect };
 
@@ -20,6 +20,7 @@ export const test = baseTest.extend({
         return extraPage;
       });
 
+      await Promise.all([page, ...extraPages].map(stopApp));
       await Promise.all(extraPages.map((extraPage) => extraPage.context().close()));
       expect(errorStacks).toEqual([]);
     },

@@ -4,15 +4,21 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { View } from 'react-native';
 import { App } from '../../App';
-import { createEmulatorClients } from '../../dev/emulatorClients';
+import { createEmulatorClients, waitForUnsubscriptions } from '../../dev/emulatorClients';
 import { HOSTING_ORIGIN } from '../../dev/emulatorConfig';
 import { createMemoryStorage } from './memoryStorage';
 
-const firebaseApps = [];
+const firebaseClients = [];
 
-// Deleting an app right after its test would drop its unsubscribe messages, and the emulator would
-// then evaluate those queries at every later commit.
-afterAll(() => Promise.all(firebaseApps.map(deleteApp)));
+// The emulators update the stores at any time, so those updates cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterAll(async () => {
+  await Promise.all(firebaseClients.map(waitForUnsubscriptions));
+  await Promise.all(firebaseClients.map(({ app }) => deleteApp(app)));
+});
 
 function createAsyncMock(result) {
   return jest.fn(async () => result);
@@ -23,7 +29,7 @@ function createTestServices(overrides) {
     appName: randomUUID(),
     authPersistence: inMemoryPersistence,
   });
-  firebaseApps.push(firebase.app);
+  firebaseClients.push(firebase);
   return {
     firebase,
     guestOrigin: HOSTING_ORIGIN,

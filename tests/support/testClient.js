@@ -3,7 +3,7 @@ import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { deleteApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
-import { createEmulatorClients } from '../../dev/emulatorClients';
+import { createEmulatorClients, waitForUnsubscriptions } from '../../dev/emulatorClients';
 import { createStores } from '../../src/stores/createStores';
 import { startFaultProxy } from './faultProxy';
 import { createMemoryStorage } from './memoryStorage';
@@ -69,6 +69,7 @@ export async function startTestClient({ storage = createMemoryStorage(), timing 
       stopSync();
       stopSync = null;
       await waitForNextTurn();
+      await waitForUnsubscriptions(client.firebase);
       // The deletion waits for open requests, which a dropping proxy ends only when it stops.
       appDeletions.push(deleteApp(client.firebase.app));
     },

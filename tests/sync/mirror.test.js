@@ -32,8 +32,7 @@ async function measureRelaunch(client) {
   await client.quitApp();
   const initialByteCount = client.proxy.getDownloadedByteCount();
   await client.launchApp();
-  const launchState = client.library;
-  await waitUntil(() => client.library !== launchState);
+  await waitUntil(() => client.library.hasSyncedSinceLaunch);
 
   const updatedAt = FieldValue.serverTimestamp();
   await getSongReference(bandId).update({ version: 2, updatedAt });

@@ -10,9 +10,11 @@ import {
   PLANNED_BREAK,
   READY_POSITION,
 } from '../../../tests/support/liveBuilders';
+import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { renderApp } from '../../../tests/support/renderApp';
 import { pressButton } from '../../../tests/support/screenDriver';
 import { seedLiveSession } from '../../../tests/support/seedLiveSession';
+import { buildSyncStorage } from '../../../tests/support/syncStorage';
 import * as songChartModule from '../../components/chart/SongChart';
 import * as libraryApiModule from '../../lib/firebase/libraryDocuments';
 
@@ -137,6 +139,27 @@ test('a tick of the clock does not render the chart', async () => {
   await waitForTick();
 
   expect(chartSpy).not.toHaveBeenCalled();
+});
+
+test('a conflict in the live setlist shows a notice and keeps the song on screen', async () => {
+  const setlist = buildSetlist({ items: buildItems() });
+  const band = await seedBand({ songs: LIVE_SONGS, setlists: [setlist] });
+  const {
+    bandId,
+    members: [user],
+  } = band;
+  await seedLiveSession(band, buildPosition('a'));
+  await adminFirestore.doc(`bands/${bandId}/setlists/${setlist.id}`).update({ version: 2 });
+  const edits = [{ ...setlist, venue: 'The Barn' }];
+  const storage = createMemoryStorage(buildSyncStorage({ bandId, userId: user.userId }, { edits }));
+  await renderApp({ user, storage });
+
+  await pressButton('Join the show');
+
+  expect(
+    await screen.findByText('Your copy of this setlist differs from the band’s.'),
+  ).toBeOnTheScreen();
+  await waitForSong('Amber Avenue');
 });
 
 test('a follower sees the time left of a planned break', async () => {
