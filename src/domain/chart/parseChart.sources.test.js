@@ -67,6 +67,8 @@ test.each([
   'Do Re Mi',
   'La    La    La',
   'Do    re    mi',
+  'Fa La La   La La',
+  'DO DO DO   LA LA LA',
   'a b c',
   'I am',
   'Plan (A) or plan (B) then',
@@ -79,7 +81,25 @@ test('a chord line above a blank line stays chord-only in a short chart', () => 
 });
 
 test('AM is minor in a chart typed with caps lock on', () => {
-  expect(parseChords('AM    DM\nVAPUR KALKTI')).toEqual(['Am', 'Dm']);
+  expect(parseChords('AM    DM7\nVAPUR KALKTI')).toEqual(['Am', 'Dm7']);
+});
+
+test('a solfège chart has chords in its short lines too', () => {
+  expect(parseChords('Lam   Rem\nVapur kalktı\nMi\nLa La La\nSol Do\nGel')).toEqual([
+    'Am',
+    'Dm',
+    'E',
+    'G',
+    'C',
+  ]);
+});
+
+test.each([
+  ['Kapo: 2\n40 yıl geçti aradan\n\nNakarat\nG\nGel', '40 yıl geçti aradan'],
+  ['Hey hey hey\nOh oh oh\n\n[Verse 1]\nG\nRain falls', 'Hey hey hey'],
+  ['V: where have you been\nM: out in the rain', 'V: where have you been'],
+])('%j keeps its first lyric', (chartText, expectedText) => {
+  expect(parseChart(chartText).sections[0].lines[0].text).toBe(expectedText);
 });
 
 test('AM is kept in a chart with lower-case letters', () => {

@@ -5,10 +5,15 @@ import { foldText } from '../text/foldText';
 import { createDraft } from './songDraft';
 
 /** The parser makes a title and notes of the text above the chart, and none of it may be lost. */
-function mergeNotes({ title, notes }, { song, statedFields }) {
-  const isTitleUnused =
-    statedFields.title && title.trim() !== '' && foldText(title) !== foldText(song.title);
-  const heading = isTitleUnused ? [song.title, song.artist].filter(Boolean).join(' - ') : null;
+function mergeNotes(fields, { song, statedFields }) {
+  const { notes } = fields;
+  const isUnused = (name) =>
+    statedFields[name] &&
+    fields[name].trim() !== '' &&
+    foldText(fields[name]) !== foldText(song[name]);
+  const heading =
+    ['title', 'artist'].some(isUnused) &&
+    [statedFields.title, song.artist].filter(Boolean).join(' - ');
   const newNotes = [heading, song.notes].filter((text) => text && !notes.includes(text));
   return [notes, ...newNotes].filter(Boolean).join('\n');
 }

@@ -32,6 +32,7 @@ test('appending leaves filled fields alone', () => {
 
 test.each([
   ['another title goes into the notes', 'Paper Boats', 'Paper Boats'],
+  ['another artist goes into the notes', 'River Road\nArtist: Owls', 'River Road - Owls'],
   ['the same title adds no note', 'RIVER ROAD', ''],
 ])('pasting %s', (_, title, expectedNotes) => {
   const conversion = convertChart(`Title: ${title}\n\n${CHART}`);

@@ -3,14 +3,18 @@ import { foldText } from '../text/foldText';
 /** A hyphen with no spaces around it is part of a word. */
 const SEPARATOR_PATTERN = / [-–—] /;
 /** The position in a numbered songbook, as in "07 - Tin Roof" and "07 Tin Roof". */
-const TRACK_NUMBER_PATTERN = /^(?:\d{1,3} [-–—]|0\d{1,2}[.)]?) +(?=\S)/;
+const TRACK_NUMBER_PATTERN = /^(?:\d{1,3} [-–—](?! \d+$)|0\d{1,2}[.)]?) +(?=\S)/;
 /** Chord sites put this word after the title, whichever side of the artist the title is on. */
 const CHORD_SITE_SUFFIX_PATTERN = / (?:chords|tab|akor|akoru|akorlar[ıi])$/i;
+/** Titles that end in such a word themselves, as "Three Chords" and "Put It On My Tab" do. */
+const OWN_SUFFIX_PATTERN =
+  /(?:^| )(?:the|my|your|our|his|her|two|three|four|power|bir|iki|üç|ilk|son) \S+$/i;
 const BYLINE_PATTERN = /^(.+ (?:chords|tab)|["“].+["”]) by (.+)$/i;
 /** Matched against folded text: a number, a key, or a word for one version of a song. */
 const QUALIFIER_PATTERNS = [
   /^(?:\d+|[ivx]+|(?:in |key of )?[a-g][#b]?m?)$/,
   /^(?:live|canli|acoustic|akustik|demo|intro|outro|final|new|yeni|copy|kopya)(?: \(?\d+\)?)?$/,
+  /^(?:guitar|gitar|bass?|keys|piano|piyano|klavye|drums|davul|vocals?|vokal|lyrics|sozler)$/,
   /^(?:live (?:at|from|in)|part|pt|bolum|[ck]apo)\b/,
   /\b(?:version|versiyonu?|remix|edit|remaster(?:ed)?|reprise|unplugged|cover|bolum|v\d)\b/,
 ];
@@ -21,7 +25,8 @@ function isQualifier(text) {
 }
 
 function cleanTitle(text) {
-  return text.replace(CHORD_SITE_SUFFIX_PATTERN, '').replace(/^["“](\S[^"”]*)["”]$/, '$1');
+  const title = OWN_SUFFIX_PATTERN.test(text) ? text : text.replace(CHORD_SITE_SUFFIX_PATTERN, '');
+  return title.replace(/^["“](\S[^"”]*)["”]$/, '$1');
 }
 
 /** Returns the index of the title in the two `parts`, or -1 if nothing identifies it. */

@@ -1,5 +1,11 @@
 import { foldText } from '../text/foldText';
 
+/** A name that appears only twice can also be the title of two versions. */
+const LIKELY_ARTIST_COUNT = 2;
+const CERTAIN_ARTIST_COUNT = 3;
+/** This many more names in one order than in the other show the habit of a large import. */
+const DECISIVE_VOTE_COUNT = 5;
+
 function countNames(names) {
   const counts = new Map();
   for (const name of names.filter(Boolean).map(foldText)) {
@@ -10,24 +16,28 @@ function countNames(names) {
 
 /**
  * Returns the `entries` of an import, with the title and the artist swapped where a name turns out
- * to be "Artist - Title". An artist recurs in the import and in `existingSongs`, and a title does
- * not. A name of which neither side recurs follows most of the others.
+ * to be "Artist - Title". An artist is stated in a file or in `existingSongs`, or recurs in the
+ * import. A name with no such side follows a clear majority of the others.
  */
 export function correctNameOrder(entries, existingSongs) {
   const assumedSongs = entries.filter((entry) => entry.isNameOrderAssumed).map(({ song }) => song);
-  const counts = countNames([
-    ...existingSongs.map((song) => song.artist),
-    ...entries.map(({ song }) => song?.artist),
-    ...assumedSongs.map((song) => song.title),
-  ]);
-  // A vote is 1 for a swap, -1 against one, and 0 with no evidence.
-  const getVote = ({ title, artist }) =>
-    Math.sign(counts.get(foldText(title)) - counts.get(foldText(artist)));
-  const voteSum = assumedSongs.reduce((sum, song) => sum + getVote(song), 0);
+  const otherSongs = entries.filter((entry) => !entry.isNameOrderAssumed).map(({ song }) => song);
+  const statedArtists = countNames([...existingSongs, ...otherSongs].map((song) => song?.artist));
+  const counts = countNames(assumedSongs.flatMap(({ title, artist }) => [title, artist]));
+
+  /** Returns 1 for a swap, -1 against one, and 0 with no evidence. */
+  function getVote({ title, artist }, minCount) {
+    const isArtist = (name) => statedArtists.has(name) || counts.get(name) >= minCount;
+    return Number(isArtist(foldText(title))) - Number(isArtist(foldText(artist)));
+  }
+
+  const voteSum = assumedSongs.reduce((sum, song) => sum + getVote(song, LIKELY_ARTIST_COUNT), 0);
+  const defaultVote = voteSum > Math.min(assumedSongs.length / 2, DECISIVE_VOTE_COUNT) ? 1 : -1;
 
   return entries.map((entry) => {
     const { song, isNameOrderAssumed } = entry;
-    const isReversed = isNameOrderAssumed && (getVote(song) || voteSum) > 0;
+    const isReversed =
+      isNameOrderAssumed && (getVote(song, CERTAIN_ARTIST_COUNT) || defaultVote) > 0;
     return isReversed
       ? { ...entry, song: { ...song, title: song.artist, artist: song.title } }
       : entry;

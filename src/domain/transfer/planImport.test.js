@@ -80,7 +80,18 @@ describe('names of the form "A - B"', () => {
   });
 
   test('have the artist on the side that recurs', async () => {
-    expect(await listTitles(['Owls - Home', 'Pier - Owls'])).toEqual(['Home', 'Pier']);
+    const titles = await listTitles(['Owls - Home', 'Pier - Owls', 'Van - Owls']);
+    expect(titles).toEqual(['Home', 'Pier', 'Van']);
+  });
+
+  test('keep the title that two versions share', async () => {
+    const titles = await listTitles([
+      'Rain - Owls',
+      'Rain - Tides',
+      'Pier - Gutters',
+      'Van - Larks',
+    ]);
+    expect(titles).toEqual(['Rain', 'Rain', 'Pier', 'Van']);
   });
 
   test('have the artist on the side that the library knows', async () => {

@@ -8,6 +8,7 @@ const INFORMAL_NOTE_PATTERN =
 /** Rules out most lyrics before the line is split into tokens. */
 const INFORMAL_LINE_START_PATTERN =
   /^ *(?:do|re|m[iİ]|fa|sol|la|s[iİ]|[a-g])(?:[^a-z]|[bm]|sus|add|aug|dim)/i;
+const SOLFEGE_START_PATTERN = /^ *(?:do|re|m[iİ]|fa|sol|la|s[iİ])/i;
 const PARENTHESES_PATTERN = new RegExp(`\\(([A-G][^() ]{0,${MAX_CHORD_LENGTH}})\\)`, 'g');
 /** Fewer than this can be words, as in "plan (B)". */
 const MIN_PARENTHESIZED_CHORD_COUNT = 3;
@@ -23,10 +24,14 @@ function respellChord(token) {
   );
 }
 
+function respellTokens(text) {
+  return text.replace(/\S+/g, (token) => respellChord(token).padEnd(token.length));
+}
+
 /**
  * Returns `text` with letter names if it is a line of solfège or lower-case chords, each in its
  * column, and otherwise unchanged. "Do Re Mi" and "a b c" are lyrics, so the line must have two
- * different chords, and either a suffix or a wide gap.
+ * different chords, and either a suffix or only wide gaps.
  *
  * @example respellChordLine('Lam   dm   G/b') // 'Am    Dm   G/B'
  */
@@ -36,9 +41,29 @@ export function respellChordLine(text) {
   }
   const chords = [...new Set(text.trim().split(/ +/).map(respellChord))];
   const hasSuffix = chords.some((chord) => chord.length > 1);
-  return chords.length > 1 && chords.every(isChordToken) && (hasSuffix || /\S {3}/.test(text))
-    ? text.replace(/\S+/g, (token) => respellChord(token).padEnd(token.length))
-    : text;
+  const hasOnlyWideGaps = !/\S {1,2}\S/.test(text);
+  const isChordLine =
+    chords.length > 1 && chords.every(isChordToken) && (hasSuffix || hasOnlyWideGaps);
+  return isChordLine ? respellTokens(text) : text;
+}
+
+function isUnrepeatedSolfege(line) {
+  const chords = line.trim().split(/ +/).map(respellChord);
+  return (
+    SOLFEGE_START_PATTERN.test(line) &&
+    chords.every(isChordToken) &&
+    new Set(chords).size === chords.length
+  );
+}
+
+/** Once one line shows that a chart's chords are in solfège, "Mi" and "Sol Do" are chords too. */
+export function respellSolfegeChart(lines) {
+  const isSolfegeChart = lines.some(
+    (line) => SOLFEGE_START_PATTERN.test(line) && respellChordLine(line) !== line,
+  );
+  return isSolfegeChart
+    ? lines.map((line) => (isUnrepeatedSolfege(line) ? respellTokens(line) : line))
+    : lines;
 }
 
 function bracketChords(line) {
@@ -64,13 +89,13 @@ export function bracketParenthesizedChords(lines) {
 }
 
 /** "AM" is A major, except in a chart whose lyrics show that it was typed with caps lock on. */
-export function lowerMinorSuffixes(lines) {
+export function lowercaseMinorSuffixes(lines) {
   const isUpperCase =
     !lines.some((line) => /[a-z]/.test(line)) && lines.some((line) => /[A-Z]{4}/.test(line));
   if (!isUpperCase) {
     return lines;
   }
   return lines.map((line) =>
-    parseChordLine(line) ? line.replace(/\b([A-G]#?)M\b/g, '$1m') : line,
+    parseChordLine(line) ? line.replace(/\b([A-G]#?)M(?![A-Z])/g, '$1m') : line,
   );
 }

@@ -13,6 +13,8 @@ const REMARK_PATTERN =
 const SHORT_NAME_PATTERN = /^\S+(?: +\S+){0,2}(?: \d+)?$/;
 /** Section names that are also everyday words, so that alone they may be a line of lyrics. */
 const AMBIGUOUS_NAME_PATTERN = /^\(?(?:ara|break|breakdown|ending|final|hook|part|tag|v)[.)]?$/i;
+/** In a duet, "V: where have you been" starts with a singer's initial. */
+const SINGER_INITIAL_PATTERN = /^(?:v|ch): *(\p{L}.*)$/iu;
 const VERSE_NUMBER_PATTERN = /^\d{1,2}[.)]$/;
 const CUSTOM_LABEL_PATTERN = /^\p{Lu}\p{L}+(?: [\p{Lu}\d]\S*){0,2}:$/u;
 
@@ -54,6 +56,10 @@ function splitBracketedHeader(text) {
 }
 
 function splitPlainHeader(text, isAfterBlank) {
+  const sungText = SINGER_INITIAL_PATTERN.exec(text)?.[1];
+  if (sungText && !parseChordLine(sungText) && !isRepeatMark(sungText)) {
+    return null;
+  }
   const colonIndex = text.indexOf(':');
   const label = colonIndex === -1 ? text : text.slice(0, colonIndex).trimEnd();
   if (isKnownLabel(label) || (isAfterBlank && CUSTOM_LABEL_PATTERN.test(text))) {

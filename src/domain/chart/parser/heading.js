@@ -87,8 +87,11 @@ export function isCertainHeading(headingTokens, nextToken, hasMusic) {
   const texts = headingTokens.map(getHeadingText);
   const areNames = texts.every(isSongName);
   if (hasMusic) {
-    const arePhrases = texts.every((text) => countWords(text) <= MAX_PHRASE_WORD_COUNT);
-    return areNames || (arePhrases && isOpeningHeader(nextToken));
+    // A title can be in sentence case, but two such lines are lyrics.
+    const [title, artist] = texts;
+    const isShortTitle =
+      countWords(title) <= MAX_PHRASE_WORD_COUNT && (!artist || isTitleCase(artist));
+    return areNames || (isShortTitle && isOpeningHeader(nextToken));
   }
   // One capitalised word, or a line of a chart in upper case, is as likely to be lyrics.
   const isAboveLyrics = nextToken?.kind === 'text' && !isTitleCase(getHeadingText(nextToken));

@@ -1,5 +1,9 @@
 import { normalizeAccidentals } from '../../chords/parseChord';
-import { bracketParenthesizedChords, lowerMinorSuffixes } from './chordNotations';
+import {
+  bracketParenthesizedChords,
+  lowercaseMinorSuffixes,
+  respellSolfegeChart,
+} from './chordNotations';
 import { removePasteArtifacts } from './pasteArtifacts';
 
 const TAB_STOP_COLUMNS = 8;
@@ -55,7 +59,7 @@ function splitLines(text) {
   }
   const unfencedText = text.includes('```') ? text.replace(CODE_FENCE_PATTERN, '') : text;
   const lines = removePasteArtifacts(unfencedText.split('\n'));
-  return lowerMinorSuffixes(bracketParenthesizedChords(lines));
+  return lowercaseMinorSuffixes(bracketParenthesizedChords(respellSolfegeChart(lines)));
 }
 
 /** Splits `chartText` into lines in which a character's index is the column that its author saw. */

@@ -6,6 +6,8 @@ import {
 } from './heading';
 
 const PREAMBLE_KINDS = ['blank', 'text', 'metadata', 'comment'];
+/** An address, a year, or a label with a number. */
+const CREDIT_PATTERN = /@|\b(?:19|20)\d\d\b|: *\d/;
 
 function findStatedValue(tokens, field) {
   return tokens.find((token) => token.kind === 'metadata' && token.fields[field])?.fields[field];
@@ -17,7 +19,7 @@ function findLastStatementIndex(tokens) {
   while (
     index !== -1 &&
     tokens[index + 1]?.kind === 'text' &&
-    /[\d@]/.test(tokens[index + 1].text)
+    CREDIT_PATTERN.test(tokens[index + 1].text)
   ) {
     index += 1;
   }
