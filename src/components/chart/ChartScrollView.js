@@ -33,7 +33,7 @@ export function ChartScrollView({
   const isDrums = role === 'drums';
   const isEmpty = sections.length === 0;
 
-  // The next song reuses this one's views, which is faster than mounting a new chart.
+  // The Song view keeps this component mounted from one song of a setlist to the next.
   useLayoutEffect(() => {
     scrollViewRef.current.scrollTo({ y: 0, animated: false });
   }, [chart.id, scrollViewRef]);

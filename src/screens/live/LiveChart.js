@@ -28,6 +28,7 @@ export function ChartStack({ entry, nextEntry, hasNote = false, children }) {
           <View
             key={id}
             testID={isPreloaded ? 'preloaded-chart' : 'live-chart'}
+            collapsable={false}
             aria-hidden={isPreloaded}
             style={[styles.layer, isPreloaded && styles.preloaded]}
           >

@@ -41,6 +41,8 @@ function useLeaderChangeToast({ isLeader, leaderName }) {
   const wasLeaderRef = useRef(isLeader);
 
   useEffect(() => {
+    // The members can arrive after the session.
+    if (!isLeader && !leaderName) return;
     if (wasLeaderRef.current && !isLeader) {
       showToast({ message: t('live.takeOver.notice', { name: leaderName }) });
     }

@@ -22,7 +22,12 @@ export function NoticeRow({ view, hasPager = view.isLeader }) {
           message={t('live.setlistConflict')}
           actionLabel={t('setlists.view.resolveConflict')}
           style={styles.notice}
-          onAction={() => navigation.navigate('SyncIssues')}
+          onAction={() =>
+            navigation.navigate('SyncConflict', {
+              collectionName: 'setlists',
+              documentId: view.session.setlistId,
+            })
+          }
         />
       )}
       <LiveNotice view={view} style={styles.notice}>
