@@ -10,6 +10,8 @@ import { OUTPUT_DIRECTORY, ROOT_DIRECTORY, spawnCommand } from './processes';
 const EMULATOR_NAMES = Object.keys(EMULATOR_PORTS);
 const LOG_PATH = path.join(OUTPUT_DIRECTORY, 'emulators.log');
 const READY_MESSAGE = 'All emulators ready';
+/** The JVM's optimising compiler would take about a quarter of the Firestore emulator's CPU time. */
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 /**
  * Starts the emulators and resolves with the function that stops them, which it also passes to
@@ -29,7 +31,7 @@ export async function startEmulators({ addCleanup, dataDirectory, isLanEnabled =
   const child = spawnCommand('firebase', args, {
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120', JAVA_TOOL_OPTIONS },
   });
   const exit = once(child, 'exit');
   function stopEmulators() {
