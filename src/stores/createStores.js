@@ -13,7 +13,7 @@ import { createPreferencesStore } from './preferencesStore';
  * Creates the app's stores from `services`. They touch neither storage nor the network until
  * `startSync`, which returns the function that stops them.
  */
-export function createStores({ firebase, storage, createId, appState }, timingOverrides = {}) {
+export function createStores({ firebase, storage, createId, appState, timingOverrides }) {
   const timing = { ...DEFAULT_TIMING, ...timingOverrides };
   const database = createLocalDatabase(storage, ({ hasFailed }) =>
     library.setStorageError(hasFailed),

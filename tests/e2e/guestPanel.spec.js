@@ -5,6 +5,7 @@ import { expect, test } from '../support/e2eTest';
 import { advanceToNextPoll, openGuestPage } from '../support/guestPage';
 import { openGuestPanel } from '../support/guestPanel';
 import { seedGuestSession } from '../support/guestSession';
+import { waitUntil } from '../support/waitUntil';
 
 async function scanQrCode(page) {
   const { data, width, height } = PNG.sync.read(await page.screenshot());
@@ -19,7 +20,7 @@ test('the QR code of an opened window leads to the setlist', async ({ page, open
   await page.getByRole('dialog', { name: 'QR code for guests' }).locator('svg').waitFor();
 
   const guestPage = await openDevice();
-  await guestPage.goto(await scanQrCode(page));
+  await guestPage.goto(await waitUntil(() => scanQrCode(page)));
 
   await expect(guestPage.getByRole('heading', { name: 'River Road' })).toBeVisible();
 });

@@ -83,6 +83,7 @@ test('keeping mine in a conflict replaces the bandmate’s version', async ({ pa
   const bandmatePage = await band.openBandmate();
   band.proxy.resetConnections();
   await Promise.all([saveTempo(page, 120), saveTempo(bandmatePage, 80)]);
+  await getVisibleText(bandmatePage, 'G · 80').waitFor();
   await expect(bandmatePage.getByRole('img', { name: 'Waiting to sync' })).toBeHidden();
   band.proxy.restoreNetwork();
 

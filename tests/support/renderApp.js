@@ -8,6 +8,9 @@ import { createEmulatorClients, waitForUnsubscriptions } from '../../dev/emulato
 import { HOSTING_ORIGIN } from '../../dev/emulatorConfig';
 import { createMemoryStorage } from './memoryStorage';
 
+/** Jest blocks its thread for seconds while it transforms a module that is loaded on first use. */
+const LONG_TIMEOUTS = { liveDeadlineMs: 30_000, probeTimeoutMs: 30_000, requestTimeoutMs: 30_000 };
+
 const firebaseClients = [];
 
 // The emulators update the stores at any time, so those updates cannot be wrapped in act().
@@ -32,6 +35,7 @@ function createTestServices(overrides) {
   firebaseClients.push(firebase);
   return {
     firebase,
+    timingOverrides: LONG_TIMEOUTS,
     guestOrigin: HOSTING_ORIGIN,
     appVersion: '1.0.0',
     storage: createMemoryStorage(),

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { adminFirestore } from '../../dev/seed/adminClients';
 
 /** Presses `element`, and waits for the exit animation of any sheet that this closes. */
-export async function pressElement(element) {
+async function pressElement(element) {
   // The handler's promise is not returned, because it can wait for a confirmation.
   await act(async () => {
     fireEvent.press(element);
@@ -25,4 +26,11 @@ export async function pressLabel(label) {
 
 export async function pressText(text) {
   await pressElement(await screen.findByText(text));
+}
+
+/** Waits until the server's document at `path` has `expectedFields`. */
+export function expectStoredFields(path, expectedFields) {
+  return waitFor(async () =>
+    expect((await adminFirestore.doc(path).get()).data()).toMatchObject(expectedFields),
+  );
 }

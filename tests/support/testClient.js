@@ -57,8 +57,14 @@ export async function startTestClient({ storage = createMemoryStorage(), timing 
       const firebase = createEmulatorClients({ authPersistence, appName, ports: proxy.ports });
       const appState = { subscribeToForeground };
       client.firebase = firebase;
-      const services = { firebase, storage, createId: randomUUID, appState };
-      client.stores = createStores(services, { ...FAST_TIMING, ...timing, ...launchTiming });
+      const timingOverrides = { ...FAST_TIMING, ...timing, ...launchTiming };
+      client.stores = createStores({
+        firebase,
+        storage,
+        createId: randomUUID,
+        appState,
+        timingOverrides,
+      });
       stopSync = client.stores.startSync();
       await waitUntil(() => client.account.status !== 'loading');
       await waitUntil(() => client.account.status !== 'ready' || client.library.isLoaded);

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
+import { TOAST_DURATION_MS } from '../../constants/toast';
 import { useOverlayStore } from '../../contexts/StoresContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { Banner } from '../Banner';
 
-const TOAST_DURATION_MS = 5000;
 /** Below the header, a toast covers no main action and the keyboard cannot cover it. */
 const HEADER_HEIGHT = 64;
 

@@ -1,4 +1,4 @@
-/** The timeouts and intervals of the data layer. `createStores` accepts overrides. */
+/** The timeouts and intervals of the data layer. `services.timingOverrides` replaces them. */
 export const DEFAULT_TIMING = {
   authTimeoutMs: 15_000,
   requestTimeoutMs: 10_000,

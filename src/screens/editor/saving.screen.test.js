@@ -1,9 +1,9 @@
-import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { buildSetlist, buildSong } from '../../../tests/support/builders';
 import { openNewSong, openSeededSong, openSongEditor } from '../../../tests/support/editorScreen';
-import { pressButton, pressLabel } from '../../../tests/support/screenDriver';
+import { expectStoredFields, pressButton, pressLabel } from '../../../tests/support/screenDriver';
 
 async function removeFirstChord() {
   await pressLabel('G on “Down”');
@@ -25,12 +25,6 @@ function updateAsBandmate(path, fields) {
       updatedBy: 'bandmate',
       updatedAt: FieldValue.serverTimestamp(),
     }),
-  );
-}
-
-function expectStoredFields(path, expectedFields) {
-  return waitFor(async () =>
-    expect((await adminFirestore.doc(path).get()).data()).toMatchObject(expectedFields),
   );
 }
 

@@ -66,9 +66,8 @@ test('Print previews the chosen layout', async () => {
 test('Undo restores a deleted setlist', async () => {
   await renderSetlist();
   await pressLabel('Options for Friday at the Pier');
-  // The toast expires by the clock, so this press does not wait for the menu's exit animation.
-  await act(async () => fireEvent.press(screen.getByText('Delete setlist')));
-  await screen.findByText('No setlists yet', { includeHiddenElements: true });
+  await pressText('Delete setlist');
+  await screen.findByText('No setlists yet');
   await pressLabel('Undo');
   expect(await screen.findByText('Friday at the Pier')).toBeOnTheScreen();
 });

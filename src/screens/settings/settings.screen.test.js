@@ -5,7 +5,7 @@ import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSong } from '../../../tests/support/builders';
 import { invokeCallable } from '../../../tests/support/callables';
 import { renderApp } from '../../../tests/support/renderApp';
-import { pressLabel, pressText } from '../../../tests/support/screenDriver';
+import { expectStoredFields, pressLabel, pressText } from '../../../tests/support/screenDriver';
 import { callFunction } from '../../lib/firebase/callables';
 
 // The real handlers run in this process: the Functions emulator takes seconds to start each one.
@@ -20,12 +20,6 @@ const TIP_SETTINGS = {
   iban: 'GB82WEST12345698765432',
   accountName: null,
 };
-
-function waitForDocument(path, expectedFields) {
-  return waitFor(async () =>
-    expect((await adminFirestore.doc(path).get()).data()).toMatchObject(expectedFields),
-  );
-}
 
 /** Opens Settings in a band of two, as its admin or, with a `memberIndex` of 1, as its bassist. */
 async function renderSettings({ memberIndex = 0, bandFields } = {}) {
@@ -50,7 +44,7 @@ describe('preferences', () => {
     await pressText('Guitarist');
     fireEvent.changeText(await screen.findByDisplayValue('Guitarist'), 'Drummer');
     for (const text of ['Done', 'Drums', 'Flats', 'Light', 'Türkçe']) await pressText(text);
-    await waitForDocument(`users/${user.userId}`, {
+    await expectStoredFields(`users/${user.userId}`, {
       displayName: 'Drummer',
       defaultRole: 'drums',
       spelling: 'flats',
@@ -99,7 +93,7 @@ describe('members', () => {
       expect(screen.queryAllByLabelText([...inviteCode].join(' ')).length).toBe(0),
     );
     await pressText('Copy');
-    await waitForDocument(bandPath, { inviteCode: clipboard.writeText.mock.lastCall[0] });
+    await expectStoredFields(bandPath, { inviteCode: clipboard.writeText.mock.lastCall[0] });
   });
 
   test('a plain member is not shown the invite code', async () => {
@@ -122,7 +116,7 @@ describe('members', () => {
     await pressText('Make admin');
     await screen.findByText('Make Bassist an admin?');
     await pressText('Make admin');
-    await waitForDocument(bassistPath, { role: 'admin' });
+    await expectStoredFields(bassistPath, { role: 'admin' });
   });
 
   test('an admin removes a member', async () => {
@@ -160,7 +154,7 @@ describe('tip details', () => {
   test('a typed IBAN is stored with the currency of the device’s region', async () => {
     const { bandPath } = await renderSettings();
     await submitTipFields({ IBAN: 'gb82 west 1234 5698 7654 32' });
-    await waitForDocument(bandPath, { tipSettings: TIP_SETTINGS });
+    await expectStoredFields(bandPath, { tipSettings: TIP_SETTINGS });
   });
 
   test('removing the details turns tipping off', async () => {
@@ -171,7 +165,7 @@ describe('tip details', () => {
     await pressText('Remove tip details');
     await screen.findByText('Remove the tip details?');
     await pressText('Remove tip details');
-    await waitForDocument(bandPath, { tipSettings: null, tipsEnabled: false });
+    await expectStoredFields(bandPath, { tipSettings: null, tipsEnabled: false });
   });
 });
 
@@ -198,7 +192,7 @@ describe('leaving the band', () => {
     await screen.findByText('Leave the band?');
     await pressText('Leave band');
     await screen.findByLabelText('Band name');
-    await waitForDocument(bassistPath, { role: 'admin' });
+    await expectStoredFields(bassistPath, { role: 'admin' });
   });
 
   test('the last member is offered an export', async () => {

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore } from '../../../dev/seed/adminClients';
 import { seedBand } from '../../../dev/seed/seedDocuments';
 import { buildSetItem, buildSetlist, buildSong } from '../../../tests/support/builders';
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { renderApp } from '../../../tests/support/renderApp';
-import { pressLabel, pressText } from '../../../tests/support/screenDriver';
+import { expectStoredFields, pressLabel, pressText } from '../../../tests/support/screenDriver';
 import { buildSyncStorage } from '../../../tests/support/syncStorage';
 
 const SONG = buildSong();
@@ -38,12 +38,6 @@ async function openConflict(summary) {
   fireEvent(await screen.findByTestId('conflict-body'), 'layout', { nativeEvent: { layout } });
 }
 
-function waitForServerSong(songReference, expectedFields) {
-  return waitFor(async () =>
-    expect((await songReference.get()).data()).toMatchObject(expectedFields),
-  );
-}
-
 test('a song conflict shows the differing line with each side’s chords', async () => {
   await renderBand({ edits: [{ ...SONG, sections: SONG.sections.replace('D/F#', 'Bm') }] });
   await openConflict('Bassist changed it too');
@@ -66,7 +60,7 @@ test('keeping my edit of a song that they deleted brings it back', async () => {
   await openConflict('Bassist deleted it, and you changed it');
   await pressText('Keep mine');
   await pressText('Bring it back');
-  await waitForServerSong(songReference, { bpm: 120, deletedAt: null });
+  await expectStoredFields(songReference.path, { bpm: 120, deletedAt: null });
 });
 
 test('resolving the last conflict leads to the all-clear state', async () => {
@@ -122,5 +116,5 @@ test('a song that a bandmate deleted is restored from Recently deleted', async (
   await pressText('Recently deleted');
   await screen.findByText(/^Bassist · /);
   await pressText('Restore');
-  await waitForServerSong(songReference, { deletedAt: null });
+  await expectStoredFields(songReference.path, { deletedAt: null });
 });
