@@ -32,6 +32,11 @@ test('a line wraps before a word and takes its mid-word chord along', () => {
   expect(formatRows(rows)).toEqual(['[G]Every town', 're[D]members']);
 });
 
+test('a wrapped line does not end in a row with one short word', () => {
+  const rows = layoutLines([buildLine('Headlights on the water, side by side', { 33: 'G' })], 300);
+  expect(formatRows(rows)).toEqual(['Headlights on the water,', 'side by [G]side']);
+});
+
 test('a chord overhangs the following words without padding them', () => {
   const [{ segments }] = layoutLines([buildLine('I am on the road', { 0: 'Cmaj7', 12: 'D' })]);
   expect(segments[1].x).toBeCloseTo(measureText('I am on the ', metrics.lyric));

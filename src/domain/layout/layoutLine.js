@@ -75,7 +75,10 @@ export function layoutLine({ line, width, metrics }) {
   if (line.chordOnly) return layoutChordOnlyLine({ text, chords, width, metrics });
 
   const { lyric, chordGap, reservesChordRow } = metrics;
-  return wrapSegments({ text, chords, textStyle: lyric, chordGap, width }).map((segments) => {
+  // The Editor, which reserves chord rows, must not move words while a chord is dragged.
+  const isBalanced = !reservesChordRow;
+  const rows = wrapSegments({ text, chords, textStyle: lyric, chordGap, width, isBalanced });
+  return rows.map((segments) => {
     const hasChordRow = reservesChordRow || segments.at(-1).chord !== null;
     const hasLyricRow = reservesChordRow || !hasChordRow || segments.some(hasText);
     return createRow({

@@ -8,6 +8,10 @@ import {
 } from './measureText';
 import { createSegment } from './rows';
 
+/** A last row that fills less of the width than this takes words from the row above it. */
+const MIN_LAST_ROW_FILL = 0.25;
+const SHORTENED_ROW_FILL = 0.75;
+
 /**
  * Returns the `{ offset, chordIndex }` at which the row that begins at `start` ends: before the
  * last word that fits only in part, or inside a word that is wider than the row. Trailing spaces
@@ -50,6 +54,20 @@ function findRowEnd({ text, chords, prefixWidths, chordGap, maxWidth }, start) {
   return { offset, chordIndex };
 }
 
+const isLineEnd = ({ text, chords }, { offset, chordIndex }) =>
+  offset >= text.length && chordIndex >= chords.length;
+
+/** Returns where the last row starts so that it holds a phrase, and not one short word. */
+function findBalancedStart(line, previousStart, start) {
+  const { text, prefixWidths, maxWidth } = line;
+  const lastRowWidth = prefixWidths[text.length] - prefixWidths[start.offset];
+  if (lastRowWidth >= maxWidth * MIN_LAST_ROW_FILL) return start;
+  const shortenedLine = { ...line, maxWidth: maxWidth * SHORTENED_ROW_FILL };
+  const earlierStart = findRowEnd(shortenedLine, previousStart);
+  const isWordStart = isSpaceAt(text, earlierStart.offset - 1);
+  return isWordStart && isLineEnd(line, findRowEnd(line, earlierStart)) ? earlierStart : start;
+}
+
 function buildSegments({ text, chords, prefixWidths, chordGap }, start, end) {
   const rowChords = chords.slice(start.chordIndex, end.chordIndex);
   if (rowChords[0]?.offset !== start.offset) rowChords.unshift(null);
@@ -78,18 +96,19 @@ function buildSegments({ text, chords, prefixWidths, chordGap }, start, end) {
 /**
  * Wraps `text` and its `chords` (from `measureChords`) to `width`, and returns one array of
  * segments per row. Text is padded only where two chords would be closer than `chordGap`.
+ * `isBalanced` avoids a very short last row.
  */
-export function wrapSegments({ text, chords, textStyle, chordGap, width }) {
+export function wrapSegments({ text, chords, textStyle, chordGap, width, isBalanced = false }) {
   const prefixWidths = measurePrefixes(text, textStyle);
   const line = { text, chords, prefixWidths, chordGap, maxWidth: width / WIDTH_TOLERANCE };
-  const rows = [];
-  let start = { offset: 0, chordIndex: 0 };
+  const breaks = [{ offset: 0, chordIndex: 0 }];
   do {
-    const end = findRowEnd(line, start);
-    rows.push(buildSegments(line, start, end));
-    start = end;
-  } while (start.offset < text.length || start.chordIndex < chords.length);
-  return rows;
+    breaks.push(findRowEnd(line, breaks.at(-1)));
+  } while (!isLineEnd(line, breaks.at(-1)));
+  if (isBalanced && breaks.length > 2) {
+    breaks[breaks.length - 2] = findBalancedStart(line, breaks.at(-3), breaks.at(-2));
+  }
+  return breaks.slice(1).map((end, index) => buildSegments(line, breaks[index], end));
 }
 
 /** Wraps `text`, which has no chords, to `width`, and returns one segment per row. */
