@@ -23,7 +23,9 @@ export function ChartHeader({ chart: { song, setItem, role, sections }, onChange
           icon="git-compare-outline"
           message={t('song.conflict.message')}
           actionLabel={t('song.conflict.review')}
-          onAction={() => navigation.navigate('SyncIssues')}
+          onAction={() =>
+            navigation.navigate('SyncConflict', { collectionName: 'songs', documentId: song.id })
+          }
         />
       )}
       <RolePicker value={role} onChange={onChangeRole} />
