@@ -129,6 +129,8 @@ defineScreenshots('editor-damaged', async ({ page, t, profile, captureScreen }) 
   await getButton(page, t('editor.paste.action')).tap();
   await getButton(page, t('editor.paste.use')).tap();
   proxy.resetConnections();
+  // A return to the foreground makes the app probe its connection.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await getVisibleText(page, t('editor.offline')).waitFor();
   await captureScreen('offline');
 

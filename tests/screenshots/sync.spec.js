@@ -13,16 +13,18 @@ import {
 import { buildSetlist } from '../support/builders';
 import { startFaultProxy } from '../support/faultProxy';
 import { defineScreenshots } from '../support/screenshots';
+import { seedLiveSession } from '../support/seedLiveSession';
 import { buildSyncStorage } from '../support/syncStorage';
 
 /** Seeds a band whose bassist changed or deleted what the returned `storageItems` hold edits of. */
 async function seedSyncIssues(profile) {
   const { songs, setlists } = buildDemoLibrary();
-  const { bandId, members } = await seedBand({
+  const band = await seedBand({
     members: [{ profile }, { displayName: 'Bassist' }],
     songs,
     setlists: [...setlists, buildSetlist({ items: ['damaged'] })],
   });
+  const { bandId, members } = band;
   const findSong = (title) => songs.find((song) => song.title === title);
   const saveAsBassist = (collectionName, { id }, patch) =>
     adminFirestore
@@ -52,7 +54,7 @@ async function seedSyncIssues(profile) {
     { bandId, userId: members[0].userId },
     { edits, refusals: [findSong('Amber Avenue')] },
   );
-  return { user: members[0], storageItems };
+  return { band, user: members[0], storageItems };
 }
 
 /** Runs in the page: adds `items` to the preview's storage. */
@@ -64,12 +66,24 @@ async function writeStorageItems(items) {
   await new Promise((resolve) => transaction.addEventListener('complete', resolve));
 }
 
-defineScreenshots('sync', async ({ page, t, profile, captureScreen }) => {
-  const { user, storageItems } = await seedSyncIssues(profile);
+async function signInWithSyncIssues(page, profile) {
+  const { band, user, storageItems } = await seedSyncIssues(profile);
   await openApp(page);
-  await getButton(page, t('auth.signIn')).waitFor();
+  await page.getByRole('textbox').first().waitFor();
   await page.evaluate(writeStorageItems, storageItems);
   await submitSignIn(page, user);
+  return band;
+}
+
+defineScreenshots('sync-live', async ({ page, t, profile, captureScreen }) => {
+  await seedLiveSession(await signInWithSyncIssues(page, profile));
+  await getButton(page, t('live.goLive.join.confirm')).tap();
+  await getVisibleText(page, t('live.setlistConflict')).waitFor();
+  await captureScreen('conflict');
+});
+
+defineScreenshots('sync', async ({ page, t, profile, captureScreen }) => {
+  await signInWithSyncIssues(page, profile);
   await getVisibleText(page, t('sync.status.issues', { count: 6 })).waitFor();
   await captureScreen('bar-issues');
 

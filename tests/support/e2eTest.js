@@ -20,7 +20,9 @@ export const test = baseTest.extend({
         return extraPage;
       });
 
-      await Promise.all([page, ...extraPages].map(stopApp));
+      const pages = [page, ...extraPages];
+      pages.forEach((testPage) => testPage.off('pageerror', recordError));
+      await Promise.allSettled(pages.map(stopApp));
       await Promise.all(extraPages.map((extraPage) => extraPage.context().close()));
       expect(errorStacks).toEqual([]);
     },

@@ -44,7 +44,7 @@ test('a signed-out device on a slow network is online', async () => {
 test("a bandmate's edit during an outage arrives after it", async () => {
   const { client, bandmate } = await startBand({ memberCount: 2 });
   client.proxy.resetConnections();
-  await waitUntil(() => !client.connection.isOnline);
+  await client.connection.checkConnection();
   await saveSong(bandmate, { bpm: 120 });
   await waitUntilSettled(bandmate);
 
