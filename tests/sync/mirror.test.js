@@ -11,6 +11,7 @@ import {
   getSong,
   getSongReference,
   readServerSong,
+  saveSong,
   SONG_ID,
   startBand,
   waitForVersion,
@@ -87,6 +88,35 @@ describe('a relaunch downloads only a few documents', () => {
     await waitUntil(() => Object.keys(client.preferences.songPreferencesById).length === 50);
 
     expect(await measureRelaunch(client)).toBeLessThan(MAX_RELAUNCH_BYTES);
+  });
+});
+
+describe('a bulk import', () => {
+  test('is not downloaded again by the device that uploads it', async () => {
+    const { client } = await startBand({ timing: { verifyDelayMs: 120_000 } });
+    const initialByteCount = client.proxy.getDownloadedByteCount();
+
+    await createDocuments(client, 'songs', buildSongs(100));
+    await waitUntilSettled(client);
+
+    expect(client.proxy.getDownloadedByteCount() - initialByteCount).toBeLessThan(300_000);
+  });
+
+  test("misses no bandmate's edit during or after it", async () => {
+    const { client, bandmate } = await startBand({ memberCount: 2 });
+    await Promise.all([
+      client.proxy.holdNextCommit(),
+      createDocuments(client, 'songs', buildSongs(100)),
+    ]);
+    await saveSong(bandmate, { bpm: 120 });
+    await waitUntilSettled(bandmate);
+    client.proxy.restoreNetwork();
+    await waitForVersion(client, 2);
+
+    await saveSong(bandmate, { bpm: 130 });
+    await waitForVersion(client, 3);
+
+    expect(getSong(client).bpm).toBe(130);
   });
 });
 

@@ -29,7 +29,7 @@ export function startLibrarySync(appContext, scope, onView) {
   let publishTimer = null;
   let queue;
   let sender;
-  let stopMirrorUpdater;
+  let mirrorUpdater;
 
   function publishView() {
     clearTimeout(publishTimer);
@@ -74,8 +74,8 @@ export function startLibrarySync(appContext, scope, onView) {
     for (const { collectionName, documentId } of queue.getMutations()) {
       changedIds[collectionName].add(documentId);
     }
-    stopMirrorUpdater = startMirrorUpdater(context, mirrors, handleSyncStatus);
-    sender = createMutationSender(context, mirrors, queue);
+    mirrorUpdater = startMirrorUpdater(context, mirrors, handleSyncStatus);
+    sender = createMutationSender(context, { mirrors, mirrorUpdater, queue });
     sender.requestRun();
     publishView();
   }
@@ -104,7 +104,7 @@ export function startLibrarySync(appContext, scope, onView) {
     stopSync() {
       abortController.abort();
       clearTimeout(publishTimer);
-      stopMirrorUpdater?.();
+      mirrorUpdater?.stopUpdater();
       sender?.stopTask();
     },
   };

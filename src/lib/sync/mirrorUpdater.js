@@ -14,12 +14,13 @@ const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
  * Keeps `mirrors` current: downloads what they lack, then listens from their cursors. Versions only
  * grow and documents are never removed, so a mirror is complete exactly when its sum of versions
  * reaches the server's. Calls `onStatus` with `{ downloadProgress: { loadedCount, totalCount } | null }`
- * or `{ hasSyncedSinceLaunch: true }`. Returns the function that stops it.
+ * or `{ hasSyncedSinceLaunch: true }`.
  */
 export function startMirrorUpdater(context, mirrors, onStatus) {
   const { libraryApi, timing, signal } = context;
   const task = createRetryingTask(context, updateMirrors);
-  let subscriptions = null;
+  const subscriptions = new Map();
+  const pausedNames = new Set();
 
   const getLoadedCount = () =>
     sumValues(COLLECTION_NAMES.map((name) => mirrors[name].getDocumentCount()));
@@ -81,9 +82,12 @@ export function startMirrorUpdater(context, mirrors, onStatus) {
   }
 
   function subscribeToCollection(collectionName) {
+    if (subscriptions.has(collectionName) || pausedNames.has(collectionName)) return;
     const { cursorMicros } = mirrors[collectionName].getCheckpoint();
-    return libraryApi.subscribeToCollection(collectionName, cursorMicros, (changes) =>
-      acceptChanges(collectionName, changes),
+    const handleChanges = (changes) => acceptChanges(collectionName, changes);
+    subscriptions.set(
+      collectionName,
+      libraryApi.subscribeToCollection(collectionName, cursorMicros, handleChanges),
     );
   }
 
@@ -105,7 +109,7 @@ export function startMirrorUpdater(context, mirrors, onStatus) {
       onStatus({ downloadProgress: null });
     }
     if (signal.aborted) return;
-    subscriptions ??= COLLECTION_NAMES.map(subscribeToCollection);
+    COLLECTION_NAMES.forEach(subscribeToCollection);
     onStatus({ hasSyncedSinceLaunch: true });
 
     const hasChanged = summaries.some(
@@ -115,8 +119,21 @@ export function startMirrorUpdater(context, mirrors, onStatus) {
   }
 
   task.requestRun();
-  return () => {
-    task.stopTask();
-    subscriptions?.forEach((cancelSubscription) => cancelSubscription());
+  return {
+    /** Stops listening to `collectionName` until the returned function is called, then catches up. */
+    pauseListener(collectionName) {
+      subscriptions.get(collectionName)?.();
+      subscriptions.delete(collectionName);
+      pausedNames.add(collectionName);
+      return () => {
+        pausedNames.delete(collectionName);
+        task.requestRun();
+      };
+    },
+
+    stopUpdater() {
+      task.stopTask();
+      subscriptions.forEach((cancelSubscription) => cancelSubscription());
+    },
   };
 }

@@ -10,9 +10,11 @@ import { splitIntoChunks } from './splitIntoChunks';
 const MAX_CONCURRENT_REQUEST_COUNT = 5;
 /** The rules may look up 20 documents per batch, and they look up the membership for each write. */
 const CREATION_BATCH_SIZE = 20;
+/** An upload of this many songs pauses the listener, which would download each of them again. */
+const MIN_BULK_SONG_COUNT = 100;
 
 /** Returns the retrying task that sends the pending mutations of `queue`. */
-export function createMutationSender(context, mirrors, queue) {
+export function createMutationSender(context, { mirrors, mirrorUpdater, queue }) {
   const { firebase, libraryApi, userId, timing, signal } = context;
 
   const getMirrored = ({ collectionName, documentId }) =>
@@ -101,10 +103,16 @@ export function createMutationSender(context, mirrors, queue) {
   async function sendQueue() {
     const errors = [];
     const batches = COLLECTION_NAMES.flatMap(planBatches);
+    const songCount = batches
+      .flat()
+      .filter(({ collectionName }) => collectionName === 'songs').length;
+    const resumeListener =
+      songCount >= MIN_BULK_SONG_COUNT ? mirrorUpdater.pauseListener('songs') : null;
     await pLimit(MAX_CONCURRENT_REQUEST_COUNT).map(batches, async (batch) => {
       if (errors.some(isConnectionError)) return;
       await sendBatch(batch).catch((error) => errors.push(error));
     });
+    resumeListener?.();
     if (errors.length > 0) throw errors.find(isConnectionError) ?? errors[0];
   }
 
