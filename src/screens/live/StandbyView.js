@@ -30,7 +30,9 @@ export function StandbyView({ view }) {
         <BreakClock view={view} />
       ) : (
         <AppText color="textSecondary" isCentered>
-          {t(`live.standby.${state}.message`, { name: view.leaderName, setlistName })}
+          {state === 'ready' && view.isLeader
+            ? t('live.standby.leaderMessage')
+            : t(`live.standby.${state}.message`, { name: view.leaderName, setlistName })}
         </AppText>
       )}
       {view.nextEntry && (
