@@ -9,17 +9,22 @@ function runJestProject(projectName, workerCount = 1) {
 
 runScript(async (addCleanup) => {
   console.log(`Browser tests use ${getChromiumPath()}.`);
-  const [stopEmulators] = await Promise.all([
+  let [stopEmulators] = await Promise.all([
     startEmulators({ addCleanup }),
     runCommand('npm', ['run', 'lint']),
   ]);
+
+  /** The Firestore emulator slows down with each document and abandoned listener. */
+  async function restartEmulators() {
+    await stopEmulators();
+    stopEmulators = await startEmulators({ addCleanup });
+  }
+
   await Promise.all([startPreviewServer(), runJestProject('unit'), runJestProject('backend')]);
+  await restartEmulators();
   // One process per platform, so that no two workers transform the same modules.
   await Promise.all([runJestProject('ios'), runJestProject('android')]);
-
-  // The Firestore emulator notifies every client that it has ever had, so it slows down with use.
-  await stopEmulators();
-  await startEmulators({ addCleanup });
+  await restartEmulators();
   await runCommand('playwright', ['test', '--project=e2e']);
   await runJestProject('sync', 3);
 });
