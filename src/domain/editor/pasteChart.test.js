@@ -21,13 +21,7 @@ test('stated fields fill the empty ones', () => {
 
 test('appending leaves filled fields alone', () => {
   const { fields } = appendChart(DRAFT, convertChart(HEADER + CHART), randomUUID);
-  expect(fields).toMatchObject({
-    title: 'River Road',
-    artist: 'Sample Band',
-    key: 'G',
-    bpm: '96',
-    timeSig: '4/4',
-  });
+  expect(fields).toEqual({ ...DRAFT.fields, notes: 'Paper Boats - The Tides' });
 });
 
 test.each([

@@ -10,6 +10,14 @@ import {
   PLANNED_BREAK,
   READY_POSITION,
 } from '../../../tests/support/liveBuilders';
+import {
+  ADMIN_INDEX,
+  getPastTime,
+  joinSession,
+  LEADER_INDEX,
+  renderBand,
+  waitForSong,
+} from '../../../tests/support/liveScreen';
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { renderApp } from '../../../tests/support/renderApp';
 import { pressButton } from '../../../tests/support/screenDriver';
@@ -17,44 +25,6 @@ import { seedLiveSession } from '../../../tests/support/seedLiveSession';
 import { buildSyncStorage } from '../../../tests/support/syncStorage';
 import * as songChartModule from '../../components/chart/SongChart';
 import * as libraryApiModule from '../../lib/firebase/libraryDocuments';
-
-const ADMIN_INDEX = 0;
-const LEADER_INDEX = 1;
-const MEMBER_INDEX = 2;
-
-const getPastTime = (minutes) => Timestamp.fromMillis(Date.now() - minutes * 60_000);
-
-function waitForSong(title) {
-  return waitFor(() => expect(screen.getByTestId('live-song-title')).toHaveTextContent(title));
-}
-
-async function renderBand(memberIndex, position) {
-  const setlists = [
-    buildSetlist({ items: buildItems() }),
-    buildSetlist({ name: 'Rehearsal', items: buildItems('x') }),
-  ];
-  const band = await seedBand({
-    members: [{ displayName: 'Singer' }, {}, {}],
-    songs: LIVE_SONGS,
-    setlists,
-  });
-  const leaderId = band.members[LEADER_INDEX].userId;
-  const { sessionId } = await seedLiveSession(band, { ...position, leaderId });
-  const sessionReference = adminFirestore.doc(`bands/${band.bandId}/sessions/${sessionId}`);
-  const services = await renderApp({ user: band.members[memberIndex] });
-  return {
-    ...band,
-    services,
-    updateSession: (fields) => act(() => sessionReference.update(fields)),
-  };
-}
-
-async function joinSession(memberIndex, position = buildPosition('a')) {
-  const band = await renderBand(memberIndex, position);
-  await pressButton('Join the show');
-  await waitFor(() => expect(screen.queryAllByText(/^Reconnecting/).length).toBe(0));
-  return band;
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -82,14 +52,6 @@ test('Next is disabled until the setlist has been downloaded', async () => {
   await waitForSong('Amber Avenue');
 
   expect(screen.getByRole('button', { name: 'Next song' })).toBeDisabled();
-});
-
-test('the preloaded chart of the next song is hidden from screen readers', async () => {
-  await joinSession(MEMBER_INDEX);
-
-  await screen.findByTestId('preloaded-chart', { includeHiddenElements: true });
-
-  expect(screen.getAllByTestId('chart-viewport')).toHaveLength(1);
 });
 
 test('Next on the last song offers an encore from the library', async () => {
@@ -123,7 +85,7 @@ test('ending the session leads to a summary whose playing time excludes breaks',
   await pressButton('End night');
   await pressButton('See the summary');
 
-  expect(await screen.findByText(/^5[0-2] min$/)).toBeOnTheScreen();
+  expect(await screen.findByText('50 min')).toBeOnTheScreen();
 });
 
 test('a tick of the clock does not render the chart', async () => {
@@ -141,7 +103,7 @@ test('a tick of the clock does not render the chart', async () => {
   expect(chartSpy).not.toHaveBeenCalled();
 });
 
-test('a conflict in the live setlist shows a notice and keeps the song on screen', async () => {
+test('a conflict in the live setlist shows a notice beside the current song', async () => {
   const setlist = buildSetlist({ items: buildItems() });
   const band = await seedBand({ songs: LIVE_SONGS, setlists: [setlist] });
   const {
@@ -162,34 +124,6 @@ test('a conflict in the live setlist shows a notice and keeps the song on screen
   await waitForSong('Amber Avenue');
 });
 
-test('a follower sees the time left of a planned break', async () => {
-  await joinSession(MEMBER_INDEX, { ...PLANNED_BREAK, breakStartedAt: getPastTime(2) });
-
-  expect(await screen.findByText(/^1[12]:\d\d$/)).toBeOnTheScreen();
-});
-
-test('a follower looks at another song and returns with Back to live', async () => {
-  await joinSession(MEMBER_INDEX);
-  await pressButton('Look at the next song');
-  await waitForSong('Borrowed Coat');
-
-  await pressButton('Back to live');
-
-  await waitForSong('Amber Avenue');
-});
-
-test('the end of the session closes Stage mode and releases every wake lock', async () => {
-  const { services, updateSession } = await joinSession(MEMBER_INDEX);
-  await waitForSong('Amber Avenue');
-  await pressButton('Stage mode');
-
-  await updateSession({ state: 'ended', endedAt: Timestamp.now() });
-  await screen.findByText('The show has ended');
-
-  expect(services.keepAwake.acquireLock).toHaveBeenCalledTimes(2);
-  expect(services.keepAwake.releaseLock).toHaveBeenCalledTimes(2);
-});
-
 test('two pedal presses resume from a break in Stage mode', async () => {
   const { services } = await joinSession(LEADER_INDEX, {
     ...PLANNED_BREAK,
@@ -207,16 +141,6 @@ test('two pedal presses resume from a break in Stage mode', async () => {
   expect(await screen.findByTestId('stage')).toHaveTextContent(/Çınar Altında/);
 });
 
-test('an admin takes over after a confirmation', async () => {
-  await joinSession(ADMIN_INDEX);
-
-  await pressButton('Setlist and guests');
-  await pressButton('Take over');
-  await pressButton('Lead the show');
-
-  expect(await screen.findByRole('button', { name: 'Next song' })).toBeOnTheScreen();
-});
-
 test('a former leader loses the controls and is told why', async () => {
   const { members, updateSession } = await joinSession(LEADER_INDEX);
 
@@ -224,29 +148,4 @@ test('a former leader loses the controls and is told why', async () => {
 
   expect(await screen.findByText('Singer is leading the show now.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Next song' })).toBeNull();
-});
-
-test('any member replaces a session that has been idle for 30 minutes', async () => {
-  await renderBand(MEMBER_INDEX, buildPosition('a', { updatedAt: getPastTime(31) }));
-  fireEvent.press(screen.getByLabelText('Live'));
-  await screen.findByText(/^Each show you play/);
-
-  await pressButton('Start a new show');
-  await pressButton(/Rehearsal/);
-  await pressButton('End it and go live');
-  await screen.findByText('1 song · 0 min', { exact: false, includeHiddenElements: true });
-
-  expect(await screen.findByRole('button', { name: 'Start show' })).toBeOnTheScreen();
-});
-
-test('Go live during another session offers to join it', async () => {
-  await renderBand(MEMBER_INDEX, buildPosition('a'));
-  fireEvent.press(screen.getByLabelText('Setlists'));
-  fireEvent.press(await screen.findByText('Rehearsal'));
-
-  await pressButton('Go live');
-  await screen.findByText('A show is already on');
-  await pressButton('Join the show');
-
-  await waitForSong('Amber Avenue');
 });
