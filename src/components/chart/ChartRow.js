@@ -4,7 +4,7 @@ import { splitAtBassNote } from '../../domain/layout/bassNote';
 import { WIDTH_TOLERANCE } from '../../domain/layout/chartMetrics';
 import { hyphenateSegment } from '../../domain/layout/hyphenateSegment';
 import { measureText } from '../../domain/layout/measureText';
-import { ChartText, preserveSpaces, preventLigatures } from './ChartText';
+import { ChartText, formatRowText } from './ChartText';
 
 /** Covers the rounding of font sizes and view frames to whole pixels. */
 const CHORD_BOX_PADDING = 2;
@@ -83,7 +83,7 @@ const SegmentText = memo(function SegmentText({
       testID={`chart-${kind}`}
       style={[styles[kind], kind === 'heading' && { color: headingColor }, { marginTop, minWidth }]}
     >
-      {preserveSpaces(kind === 'tablature' ? preventLigatures(text) : text)}
+      {formatRowText(text, kind)}
     </ChartText>
   );
 });

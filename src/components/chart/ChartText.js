@@ -16,6 +16,11 @@ export function preventLigatures(text) {
   return text.replaceAll('-', '\u2013');
 }
 
+/** Returns `text` as a row of `kind` from `layoutChart` draws it. */
+export function formatRowText(text, kind) {
+  return preserveSpaces(kind === 'tablature' ? preventLigatures(text) : text);
+}
+
 /** One line of text at the exact size that the layout measured. */
 export function ChartText(textProps) {
   return <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip" {...textProps} />;

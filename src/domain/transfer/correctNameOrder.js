@@ -3,7 +3,7 @@ import { foldText } from '../text/foldText';
 /** A name that appears only twice can also be the title of two versions. */
 const LIKELY_ARTIST_COUNT = 2;
 const CERTAIN_ARTIST_COUNT = 3;
-/** This many more names in one order than in the other show the habit of a large import. */
+/** In a large import, a vote sum above this sets the default order without a majority. */
 const DECISIVE_VOTE_COUNT = 5;
 
 function countNames(names) {

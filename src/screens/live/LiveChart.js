@@ -27,7 +27,7 @@ export function ChartStack({ entry, nextEntry, hasNote = false, children }) {
         return (
           <View
             key={id}
-            testID={isPreloaded ? 'preloaded-chart' : 'live-chart'}
+            testID={isPreloaded ? 'preloaded-chart' : undefined}
             collapsable={false}
             aria-hidden={isPreloaded}
             style={[styles.layer, isPreloaded && styles.preloaded]}

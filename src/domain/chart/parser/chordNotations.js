@@ -24,6 +24,10 @@ function respellChord(token) {
   );
 }
 
+function listRespelledTokens(text) {
+  return text.trim().split(/ +/).map(respellChord);
+}
+
 function respellTokens(text) {
   return text.replace(/\S+/g, (token) => respellChord(token).padEnd(token.length));
 }
@@ -39,7 +43,7 @@ export function respellChordLine(text) {
   if (!INFORMAL_LINE_START_PATTERN.test(text)) {
     return text;
   }
-  const chords = [...new Set(text.trim().split(/ +/).map(respellChord))];
+  const chords = [...new Set(listRespelledTokens(text))];
   const hasSuffix = chords.some((chord) => chord.length > 1);
   const hasOnlyWideGaps = !/\S {1,2}\S/.test(text);
   const isChordLine =
@@ -48,12 +52,11 @@ export function respellChordLine(text) {
 }
 
 function isUnrepeatedSolfege(line) {
-  const chords = line.trim().split(/ +/).map(respellChord);
-  return (
-    SOLFEGE_START_PATTERN.test(line) &&
-    chords.every(isChordToken) &&
-    new Set(chords).size === chords.length
-  );
+  if (!SOLFEGE_START_PATTERN.test(line)) {
+    return false;
+  }
+  const chords = listRespelledTokens(line);
+  return chords.every(isChordToken) && new Set(chords).size === chords.length;
 }
 
 /** Once one line shows that a chart's chords are in solfège, "Mi" and "Sol Do" are chords too. */

@@ -1,11 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  ChartText,
-  getFontStyle,
-  preserveSpaces,
-  preventLigatures,
-} from '../../../components/chart/ChartText';
+import { ChartText, formatRowText, getFontStyle } from '../../../components/chart/ChartText';
 import { getSectionColorName } from '../../../components/chart/sectionColors';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { ChordChip } from '../ChordChip';
@@ -38,7 +33,7 @@ export function PreviewRow({ row, metrics }) {
               { left: segment.x, color: colors[colorName] },
             ]}
           >
-            {preserveSpaces(kind === 'tablature' ? preventLigatures(segment.text) : segment.text)}
+            {formatRowText(segment.text, kind)}
           </ChartText>
         </Fragment>
       ))}
